@@ -1,0 +1,83 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Icon, type IconName } from "./Icon";
+import { RowFrame, type RowFrameProps } from "./RowFrame";
+import { Text } from "./Text";
+import type { Tone } from "./tokens";
+
+export interface RowContent {
+  title: string;
+  tone?: Tone;
+  /** The second line. */
+  detail?: string | null;
+  detailTone?: Tone;
+  /** A short note at the right: a count, a date. */
+  value?: string | null;
+  valueTone?: Tone;
+  icon?: IconName;
+  leading?: ReactNode;
+  disabled?: boolean;
+}
+
+interface Props extends RowContent, RowFrameProps {
+  /** Drawn last. A chevron on a row that only opens something; null for none. */
+  mark?: ReactNode;
+}
+
+export function Row({
+  title,
+  tone = "main",
+  detail,
+  detailTone = "third",
+  value,
+  valueTone = "third",
+  icon,
+  leading,
+  mark,
+  ...frame
+}: Props): ReactNode {
+  const titleTone = frame.disabled ? "disabled" : tone;
+  const hasChevron =
+    mark === undefined && frame.onPress !== undefined && !frame.trailing;
+  return (
+    <RowFrame {...frame}>
+      {icon && <Icon name={icon} tone={titleTone} />}
+      {leading}
+      <View style={styles.lines}>
+        <Text
+          variant={frame.variant === "page" ? "strong" : "body"}
+          tone={titleTone}
+        >
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="small" tone={detailTone}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <View style={styles.value}>
+          <Text variant="small" tone={valueTone} align="right">
+            {value}
+          </Text>
+        </View>
+      ) : null}
+      {hasChevron ? (
+        <Icon
+          name="chevron-forward"
+          size={16}
+          tone={frame.disabled ? "disabled" : "second"}
+        />
+      ) : (
+        mark
+      )}
+    </RowFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: { flex: 1, paddingVertical: 1 },
+  value: { maxWidth: "40%" },
+});

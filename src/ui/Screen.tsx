@@ -1,0 +1,114 @@
+import { StatusBar } from "expo-status-bar";
+import type { ReactNode, Ref } from "react";
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Header, type HeaderProps } from "./Header";
+import { Stack } from "./Stack";
+import { useTheme } from "./theme";
+import { ThemeProvider } from "./ThemeProvider";
+import { TOAST_HEIGHT, ToastLine } from "./ToastLine";
+import { PAGE_MARGIN, PAGE_MAX_WIDTH, type Scheme, SPACE } from "./tokens";
+import { useBackPress } from "./useBackPress";
+import { useIsOnTop } from "./useIsOnTop";
+
+export interface ScreenLayoutProps extends HeaderProps {
+  /**
+   * "scroll" and "fixed" keep the page's margins and space children 16 apart.
+   * "bare" does neither, for a List, a viewer or a camera.
+   */
+  body?: "scroll" | "fixed" | "bare";
+  /** "dark" for first-run screens, "viewer" for attachments and the camera. */
+  scheme?: Scheme;
+  /** Buttons that stay at the foot, above the keyboard. */
+  footer?: ReactNode;
+  tabBar?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
+  children?: ReactNode;
+}
+
+/** Android's back button does what the header's arrow or cross does. */
+export function Screen({ scheme, ...props }: ScreenLayoutProps): ReactNode {
+  const page = <Page {...props} />;
+  return scheme ? <ThemeProvider scheme={scheme}>{page}</ThemeProvider> : page;
+}
+
+function Page({
+  body = "scroll",
+  footer,
+  tabBar,
+  scrollRef,
+  children,
+  ...header
+}: Omit<ScreenLayoutProps, "scheme">): ReactNode {
+  const { palette, dark } = useTheme();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const isOnTop = useIsOnTop();
+  useBackPress(header.onBack ?? header.onClose);
+
+  const hasFoot = Boolean(footer) || Boolean(tabBar);
+  const ground = {
+    backgroundColor: palette.page,
+    paddingTop: top,
+    paddingLeft: left,
+    paddingRight: right,
+    paddingBottom: hasFoot ? Math.max(bottom, SPACE.md) : bottom,
+  };
+
+  return (
+    <View role="main" style={[styles.fill, ground]}>
+      {isOnTop && <StatusBar style={dark ? "light" : "dark"} />}
+      {/* It holds the header too, so the keyboard needs no offset. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+        <Header {...header} />
+        <View style={styles.fill}>
+          {body === "scroll" ? (
+            <ScrollView
+              ref={scrollRef}
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.margins, styles.scrolled]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.fill, body === "fixed" && styles.margins]}>
+              {children}
+            </View>
+          )}
+          {isOnTop && <ToastLine />}
+        </View>
+        {footer ? (
+          <Stack gap="sm" padY="md" gutter>
+            {footer}
+          </Stack>
+        ) : null}
+      </KeyboardAvoidingView>
+      {tabBar ? <View style={styles.tabBar}>{tabBar}</View> : null}
+    </View>
+  );
+}
+
+const centred = {
+  alignSelf: "center",
+  width: "100%",
+  maxWidth: PAGE_MAX_WIDTH,
+} as const;
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { ...centred, flex: 1 },
+  tabBar: centred,
+  margins: {
+    gap: SPACE.lg,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingTop: SPACE.lg,
+    paddingBottom: SPACE.lg,
+  },
+  scrolled: { flexGrow: 1, paddingBottom: TOAST_HEIGHT },
+});

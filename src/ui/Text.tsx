@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import {
+  Text as NativeText,
+  Platform,
+  StyleSheet,
+  type TextProps,
+} from "react-native";
+
+import { usePalette } from "./theme";
+import { type TextVariant, type Tone, TYPE } from "./tokens";
+
+interface Props extends Omit<TextProps, "style"> {
+  variant?: TextVariant;
+  tone?: Tone;
+  align?: "left" | "center" | "right";
+  /** The system's monospace face, for a revealed password. */
+  mono?: boolean;
+  /** Takes the spare width of an Inline. */
+  grow?: boolean;
+}
+
+export function Text({
+  variant = "body",
+  tone = "main",
+  align,
+  mono,
+  grow,
+  ...rest
+}: Props): ReactNode {
+  const palette = usePalette();
+  return (
+    <NativeText
+      {...rest}
+      style={[
+        styles.text,
+        variants[variant],
+        { color: palette[tone], textAlign: align },
+        mono && styles.mono,
+        grow && styles.grow,
+        tone === "link" && styles.link,
+      ]}
+    />
+  );
+}
+
+const variants = StyleSheet.create(TYPE);
+
+const styles = StyleSheet.create({
+  text: {
+    flexShrink: 1,
+    minWidth: 0,
+    maxWidth: "100%",
+    fontVariant: ["tabular-nums"],
+  },
+  mono: { fontFamily: Platform.select({ ios: "Menlo", default: "monospace" }) },
+  grow: { flex: 1 },
+  link: { textDecorationLine: "underline" },
+});
