@@ -2,17 +2,16 @@ import { createAsyncStorage } from "@react-native-async-storage/async-storage";
 
 import type { RowStore } from "../ports/storage";
 import { asStorageError } from "./no-space";
+import { oneAtATime } from "./one-at-a-time";
 
 const database = createAsyncStorage("papertin");
 
-let lastWrite: Promise<unknown> = Promise.resolve();
-
 /** The library runs calls side by side, so a later write could land first. */
-async function inTurn(write: () => Promise<void>): Promise<void> {
-  const turn = lastWrite.then(write, write);
-  lastWrite = turn;
+const inTurn = oneAtATime();
+
+async function write(change: () => Promise<void>): Promise<void> {
   try {
-    await turn;
+    await inTurn(change);
   } catch (error) {
     throw asStorageError(error);
   }
@@ -21,6 +20,6 @@ async function inTurn(write: () => Promise<void>): Promise<void> {
 export const rows: RowStore = {
   getAllKeys: () => database.getAllKeys(),
   getMany: (keys) => database.getMany(keys),
-  setMany: (entries) => inTurn(() => database.setMany(entries)),
-  removeMany: (keys) => inTurn(() => database.removeMany(keys)),
+  setMany: (entries) => write(() => database.setMany(entries)),
+  removeMany: (keys) => write(() => database.removeMany(keys)),
 };
