@@ -19,10 +19,11 @@ import { useIsOnTop } from "./useIsOnTop";
 
 export interface ScreenLayoutProps extends HeaderProps {
   /**
-   * "scroll" and "fixed" keep the page's margins and space children 16 apart.
-   * "bare" does neither, for a List, a viewer or a camera.
+   * "filled" is for content that reaches the foot and scrolls only if it must;
+   * "fixed" never scrolls. "bare" drops the margins and the spacing too, for a
+   * List, a viewer or a camera.
    */
-  body?: "scroll" | "fixed" | "bare";
+  body?: "scroll" | "filled" | "fixed" | "bare";
   /** "dark" for first-run screens, "viewer" for attachments and the camera. */
   scheme?: Scheme;
   /** Buttons that stay at the foot, above the keyboard. */
@@ -67,12 +68,12 @@ function Page({
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         <Header {...header} />
         <View style={styles.fill}>
-          {body === "scroll" ? (
+          {body === "scroll" || body === "filled" ? (
             <ScrollView
               ref={scrollRef}
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.margins, styles.scrolled]}
+              contentContainerStyle={[styles.margins, styles[body]]}
             >
               {children}
             </ScrollView>
@@ -110,5 +111,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.lg,
     paddingBottom: SPACE.lg,
   },
-  scrolled: { flexGrow: 1, paddingBottom: TOAST_HEIGHT },
+  filled: { flexGrow: 1, paddingBottom: SPACE.xl },
+  scroll: { flexGrow: 1, paddingBottom: TOAST_HEIGHT },
 });

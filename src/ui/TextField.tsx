@@ -17,7 +17,6 @@ import { FIELD_HEIGHT, FONT, SPACE, TYPE } from "./tokens";
 const NO_LEARNING = {
   autoCorrect: false,
   spellCheck: false,
-  autoCapitalize: "none",
   autoComplete: "off",
   importantForAutofill: "no",
   textContentType: "none",
@@ -51,6 +50,8 @@ interface Props extends FieldProps, InputProps {
   secret?: boolean;
   /** Visible, but typed on a keyboard that learns nothing. */
   sensitive?: boolean;
+  /** Opens the keyboard in capitals. */
+  capitals?: boolean;
   /** Page fill and a faint edge, as the search field has. */
   quiet?: boolean;
   leading?: ReactNode;
@@ -68,6 +69,7 @@ export function TextField({
   hint,
   secret = false,
   sensitive = false,
+  capitals,
   quiet,
   leading,
   trailing,
@@ -87,6 +89,7 @@ export function TextField({
       <TextInput
         {...input}
         {...NO_LEARNING}
+        autoCapitalize={capitals ? "characters" : "none"}
         mode="outlined"
         dense
         aria-label={label}

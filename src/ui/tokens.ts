@@ -99,6 +99,13 @@ export const TYPE = {
     letterSpacing: 0.66,
     textTransform: "uppercase",
   },
+  wordmark: {
+    ...strong,
+    fontSize: 11,
+    lineHeight: 15,
+    letterSpacing: 1.8,
+    textTransform: "uppercase",
+  },
   tab: { ...regular, fontSize: 11, lineHeight: 15 },
   tabActive: { ...strong, fontSize: 11, lineHeight: 15 },
 } as const;

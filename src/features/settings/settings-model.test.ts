@@ -1,0 +1,31 @@
+import { expect, test } from "vitest";
+
+import { backupLine, subscriptionRow } from "./settings-model";
+
+const NOON = new Date(2026, 11, 12, 12).toISOString();
+
+test("the subscription row names the standing and what is left of it", () => {
+  expect(subscriptionRow({ kind: "trial", daysLeft: 1 })).toEqual({
+    title: "Free trial",
+    value: "1 day left",
+  });
+  expect(
+    subscriptionRow({ kind: "subscribed", plan: "annual", expiresAt: NOON }),
+  ).toEqual({ title: "Annual plan", value: "Until 12 Dec 2026" });
+  expect(
+    subscriptionRow({ kind: "read-only", cause: "unverified" }),
+  ).toMatchObject({ title: "Subscription not confirmed", value: "Read-only" });
+});
+
+test.each([
+  [null, 3, "No backup yet"],
+  [NOON, 0, "Backed up 12 Dec 2026"],
+  [NOON, 6, "6 changes since 12 Dec 2026"],
+])(
+  "a backup at %s with %i later changes reads %j",
+  (lastAt, changesSince, line) => {
+    expect(backupLine({ lastAt, changesSince, firstChangeAt: null })).toBe(
+      line,
+    );
+  },
+);
