@@ -9,12 +9,13 @@ export const DAY_FORMAT = "YYYY-MM-DD";
 export const MOMENT_FORMAT = "YYYY-MM-DDTHH:mm";
 
 const DAY_IN_WORDS = "D MMM YYYY";
-const DAY_SHAPE = /^\d{4}-\d\d-\d\d$/;
+const DAY_SHAPE = /^[1-9]\d{3}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
 const TIME_SHAPE = /^T(?:[01]\d|2[0-3]):[0-5]\d$/;
 
 /** True only of a day that the calendar has. */
 export function isDay(text: string): boolean {
-  return DAY_SHAPE.test(text) && dayjs(text).format(DAY_FORMAT) === text;
+  if (!DAY_SHAPE.test(text)) return false;
+  return text.slice(8) <= "28" || text <= lastDayOf(text.slice(0, 7));
 }
 
 export function isMoment(text: string): boolean {
@@ -53,6 +54,11 @@ export function shiftDay(
   return dayjs(day).add(amount, unit).format(DAY_FORMAT);
 }
 
+/** Takes a month as `YYYY-MM`. */
+export function lastDayOf(month: string): string {
+  return `${month}-${dayjs(month).daysInMonth()}`;
+}
+
 export function daysBetween(from: string, to: string): number {
   return Math.round(dayjs(to).diff(from, "day", true));
 }
@@ -60,6 +66,17 @@ export function daysBetween(from: string, to: string): number {
 /** "3 Jan 2027". Text that is not a day is shown as it is. */
 export function formatDay(day: string): string {
   return isDay(day) ? dayjs(day).format(DAY_IN_WORDS) : day;
+}
+
+/** "3 Jan", with the year only when it is not this one. */
+export function formatNearDay(day: string, now: number): string {
+  const date = dayjs(day);
+  return date.format(date.isSame(now, "year") ? "D MMM" : DAY_IN_WORDS);
+}
+
+/** "Jan 2027". */
+export function formatMonth(day: string): string {
+  return dayjs(day).format("MMM YYYY");
 }
 
 /** "3 Jan 2027, 09:00". */
@@ -72,14 +89,14 @@ export function formatStamp(isoInstant: string): string {
   return dayjs(isoInstant).format(DAY_IN_WORDS);
 }
 
-/** "today", "in 12 days", "in 5 months", "2 years ago". */
+/** "Today", "In 12 days", "In 5 months", "2 years ago". */
 export function relativeDay(day: string, now: number): string {
   const from = today(now);
   const days = daysBetween(from, day);
-  if (days === 0) return "today";
-  if (days === 1) return "tomorrow";
-  if (days === -1) return "yesterday";
-  return days > 0 ? `in ${spanOf(from, day)}` : `${spanOf(day, from)} ago`;
+  if (days === 0) return "Today";
+  if (days === 1) return "Tomorrow";
+  if (days === -1) return "Yesterday";
+  return days > 0 ? `In ${spanOf(from, day)}` : `${spanOf(day, from)} ago`;
 }
 
 function spanOf(from: string, to: string): string {

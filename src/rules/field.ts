@@ -53,7 +53,7 @@ export function copiedValue(field: Labelled): string {
 export function maskedValue(field: Labelled): string {
   if (field.type !== "cardNumber") return MASK;
   const digits = copiedValue(field);
-  return digits.length > 12 ? `•••• •••• •••• ${digits.slice(-4)}` : MASK;
+  return digits.length > 12 ? `•••• ${digits.slice(-4)}` : MASK;
 }
 
 /** For a screen reader: a number digit by digit, pausing between groups. */

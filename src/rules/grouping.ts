@@ -25,7 +25,7 @@ const NUMBER_GROUPS: Readonly<Record<number, readonly number[]>> = {
   7: [3, 4],
   9: [3, 3, 3],
   10: [3, 3, 4],
-  11: [3, 4, 4],
+  11: [4, 4, 3],
   13: [2, 4, 4, 3],
 };
 

@@ -1,4 +1,4 @@
-const NOT_PLAIN = /[^ -~]/;
+const NOT_PLAIN = /[\u0080-\uffff]/;
 const ACCENT_OR_INVISIBLE =
   /[\u00ad\u200b-\u200f\u2060\ufeff]|[\u0300-\u036f]/g;
 
