@@ -18,7 +18,7 @@ export type Routes = {
   CategoryEditor: { categoryId?: string };
   Record: { recordId: string };
   RecordEditor: { recordId?: string; categoryId?: string };
-  LargeField: { recordId: string; fieldIndex: number };
+  LargeField: { recordId: string; fieldIndex: number; isRevealed?: boolean };
   ShareDetails: { recordId: string };
   Attachment: { recordId: string; attachmentId: string };
   History: { recordId: string };

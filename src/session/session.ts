@@ -1,0 +1,44 @@
+import type { Ports } from "../ports/ports";
+import { createStore, type Store, type Watchable } from "../rules/store";
+import type { Vault } from "../vault/api";
+import { keepAlertsScheduled } from "./alerts";
+import { startAutoLock } from "./auto-lock";
+import { type Copier, startCopier } from "./copier";
+import { createMetronome, type Metronome } from "./metronome";
+import { opened } from "./opened";
+import { startSubscription, type Subscription } from "./subscription";
+
+/**
+ * Everything that outlives a screen. It lives outside React because Android
+ * rebuilds the whole tree when the font size or language changes.
+ */
+export interface Session {
+  readonly vault: Vault;
+  readonly ports: Ports;
+  readonly isCovered: Watchable<boolean>;
+  /** The record of a tapped notification, held until it can be shown. */
+  readonly tappedRecordId: Store<string | null>;
+  readonly copier: Copier;
+  readonly subscription: Subscription;
+  readonly everySecond: Metronome;
+}
+
+export function startSession(vault: Vault, ports: Ports): Session {
+  const session: Session = {
+    vault,
+    ports,
+    isCovered: startAutoLock(vault, ports),
+    tappedRecordId: createStore<string | null>(null),
+    copier: startCopier(ports),
+    subscription: startSubscription(vault, ports),
+    everySecond: createMetronome(ports.clock),
+  };
+  keepAlertsScheduled(vault, ports);
+  ports.notifications.onTap(session.tappedRecordId.set);
+  vault.state.subscribe(() => {
+    // A file that will not delete is tried again at the next lock or launch.
+    if (!opened(vault)) void Promise.allSettled([ports.outbox.sweep()]);
+  });
+  void vault.start();
+  return session;
+}

@@ -1,0 +1,107 @@
+import {
+  CommonActions,
+  type InitialState,
+  type NavigationContainerRefWithCurrent,
+  StackActions,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
+import { useCallback, useEffect, useRef, useState } from "react";
+
+import { useToast } from "../ui/useToast";
+import type { OpenVault } from "../vault/api";
+import { useOpenVault, useSession } from "./context";
+import type { Routes } from "./route-types";
+import { useAccess } from "./useAccess";
+
+type Navigation = NavigationContainerRefWithCurrent<Routes>;
+
+type Route = {
+  [Name in keyof Routes]: { name: Name; params?: Routes[Name] };
+}[keyof Routes];
+
+interface OpenRouting {
+  readonly ref: Navigation;
+  readonly initialState: InitialState;
+  readonly onReady: () => void;
+  readonly onStateChange: () => void;
+}
+
+const EDITORS = ["RecordEditor", "CategoryEditor"] as const;
+
+/**
+ * The screens that open without being asked for, most urgent first: the
+ * Paywall, an unfinished edit, and the record of a tapped notification.
+ */
+export function useOpenRouting(): OpenRouting {
+  const navigation = useNavigationContainerRef<Routes>();
+  const vault = useOpenVault();
+  const isReadOnly = useAccess().kind === "read-only";
+  const openTapped = useTappedRecord(navigation);
+
+  const [initialState] = useState(() => {
+    const first = isReadOnly ? { name: "Paywall" } : draftEditor(vault);
+    return { routes: [{ name: "Home" }, ...(first ? [first] : [])] };
+  });
+
+  const wasReadOnly = useRef(isReadOnly);
+  useEffect(() => {
+    if (wasReadOnly.current === isReadOnly) return;
+    wasReadOnly.current = isReadOnly;
+    if (isReadOnly) navigation.navigate("Paywall");
+    else resumeEditing(navigation, vault);
+  }, [isReadOnly, navigation, vault]);
+
+  return {
+    ref: navigation,
+    initialState,
+    onReady: openTapped,
+    onStateChange: openTapped,
+  };
+}
+
+function useTappedRecord(navigation: Navigation): () => void {
+  const { tappedRecordId } = useSession();
+  const vault = useOpenVault();
+  const toast = useToast();
+
+  const open = useCallback(() => {
+    const recordId = tappedRecordId.get();
+    if (recordId === null || !navigation.isReady()) return;
+    if (holdsAny(navigation, [...EDITORS, "Paywall"])) return;
+
+    tappedRecordId.set(null);
+    if (vault.findRecord(recordId)) {
+      navigation.dispatch(StackActions.push("Record", { recordId }));
+    } else {
+      toast("That record has been deleted");
+    }
+  }, [tappedRecordId, navigation, vault, toast]);
+
+  useEffect(() => tappedRecordId.subscribe(open), [tappedRecordId, open]);
+  return open;
+}
+
+function resumeEditing(navigation: Navigation, vault: OpenVault): void {
+  const editor = holdsAny(navigation, EDITORS) ? null : draftEditor(vault);
+  if (navigation.getCurrentRoute()?.name === "Paywall") navigation.goBack();
+  if (editor) {
+    navigation.dispatch(CommonActions.navigate(editor.name, editor.params));
+  }
+}
+
+function holdsAny(navigation: Navigation, names: readonly string[]): boolean {
+  const routes = navigation.getRootState()?.routes ?? [];
+  return routes.some((route) => names.includes(route.name));
+}
+
+function draftEditor(vault: OpenVault): Route | null {
+  const draft = vault.readDraft();
+  if (!draft) return null;
+  if (draft.kind === "record") {
+    const recordId = vault.findRecord(draft.record.id)?.id;
+    return { name: "RecordEditor", params: { recordId } };
+  }
+  const { categories } = vault.snapshot.get();
+  const categoryId = categories.find(({ id }) => id === draft.category.id)?.id;
+  return { name: "CategoryEditor", params: { categoryId } };
+}
