@@ -1,9 +1,10 @@
 import { type ReactNode, useState } from "react";
 
 import { countOf } from "../../rules/plural";
-import { useSnapshot, useVault } from "../../session/context";
+import { useSnapshot, useVault, useVaultState } from "../../session/context";
 import type { ScreenProps } from "../../session/route-types";
 import { useAccess } from "../../session/useAccess";
+import { useRouter } from "../../session/useRouter";
 import { Button } from "../../ui/Button";
 import { Notice } from "../../ui/Notice";
 import { Screen } from "../../ui/Screen";
@@ -16,8 +17,7 @@ export function DeleteVaultScreen({
   navigation,
 }: ScreenProps<"DeleteVault">): ReactNode {
   const vault = useVault();
-  const { records, backup } = useSnapshot();
-  const access = useAccess();
+  const { phase } = useVaultState();
   const [typed, setTyped] = useState("");
   const [hasFailed, setHasFailed] = useState(false);
 
@@ -29,22 +29,11 @@ export function DeleteVaultScreen({
   return (
     <Screen title="Delete vault" onBack={() => navigation.goBack()}>
       <Text tone="second">
-        This erases the vault and its {countOf(records.length, "record")} from
-        this phone, with all attachments and reminders. It cannot be undone.
-        Backup files that you saved elsewhere still open with your phrase.
+        This erases every record, attachment and reminder from this phone, and
+        cannot be undone. Backup files that you saved elsewhere still open with
+        your phrase.
       </Text>
-      {backup.changesSince > 0 && (
-        <Notice
-          text={`No backup holds your last ${countOf(backup.changesSince, "change")}.`}
-          action={{
-            label: "Back up first",
-            onPress: () => navigation.navigate("Backup"),
-          }}
-        />
-      )}
-      {access.kind === "subscribed" && (
-        <Notice text="Your subscription continues until you cancel it in the app store." />
-      )}
+      {phase === "open" && <LooseEnds />}
       <TextField
         label={`Type ${CONFIRMATION} to confirm`}
         capitals
@@ -65,5 +54,28 @@ export function DeleteVaultScreen({
         onPress={erase}
       />
     </Screen>
+  );
+}
+
+/** Known only of an open vault; a damaged one can be deleted too. */
+function LooseEnds(): ReactNode {
+  const router = useRouter();
+  const { backup } = useSnapshot();
+  const access = useAccess();
+  return (
+    <>
+      {backup.changesSince > 0 && (
+        <Notice
+          text={`No backup holds your last ${countOf(backup.changesSince, "change")}.`}
+          action={{
+            label: "Back up first",
+            onPress: () => router.navigate("Backup"),
+          }}
+        />
+      )}
+      {access.kind === "subscribed" && (
+        <Notice text="Your subscription continues until you cancel it in the app store." />
+      )}
+    </>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { TabScreen } from "../../parts/TabScreen";
+import { backupLine } from "../../rules/backup-line";
 import { useSnapshot } from "../../session/context";
 import type { ScreenProps } from "../../session/route-types";
 import { useAccess, useEditGuard } from "../../session/useAccess";
@@ -9,7 +10,7 @@ import { Group } from "../../ui/Group";
 import { Row } from "../../ui/Row";
 import { Section } from "../../ui/Section";
 import { LockSection } from "./LockSection";
-import { backupLine, subscriptionRow } from "./settings-model";
+import { subscriptionRow } from "./settings-model";
 
 export function SettingsScreen({
   navigation,

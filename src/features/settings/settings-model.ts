@@ -2,7 +2,6 @@ import type { Access } from "../../rules/access";
 import { formatStamp } from "../../rules/dates";
 import { countOf } from "../../rules/plural";
 import type { RowContent } from "../../ui/Row";
-import type { BackupHealth } from "../../vault/api";
 
 const PLAN_NAMES = { monthly: "Monthly plan", annual: "Annual plan" };
 
@@ -30,12 +29,4 @@ export function subscriptionRow(access: Access): RowContent {
     value: "Read-only",
     valueTone: "attention",
   };
-}
-
-export function backupLine({ lastAt, changesSince }: BackupHealth): string {
-  if (lastAt === null) return "No backup yet";
-  const day = formatStamp(lastAt);
-  return changesSince === 0
-    ? `Backed up ${day}`
-    : `${countOf(changesSince, "change")} since ${day}`;
 }
