@@ -1,0 +1,134 @@
+import {
+  type AppLayout,
+  listedRole,
+  SPREADSHEET,
+  TITLE_HEADINGS,
+} from "./app-layouts";
+import { isFilled } from "./csv-rows";
+import { shapeOfLabel } from "./field-shapes";
+import type { Column, ColumnRole } from "./import-model";
+import { keyOf, labelOf } from "./labels";
+import { isCardNumber, mentionsSecret } from "./secret-signs";
+import { MOST_COLUMNS, type Table } from "./table";
+import { readDay } from "./typed-dates";
+
+const VALUES_TO_JUDGE = 30;
+const EXAMPLE_LENGTH = 60;
+const NO_WORDS = /^[\d\s+.,/-]+$/;
+const NOT_PROSE = /[\d!#$%*=^_~]|[a-z][A-Z]/;
+const UNSHOWN: readonly ColumnRole[] = [
+  "secret",
+  "cardNumber",
+  "cvv",
+  "code",
+  "fields",
+  "notes",
+];
+
+interface Sampled {
+  readonly index: number;
+  readonly key: string;
+  readonly label: string;
+  readonly values: readonly string[];
+}
+
+/** How each column that holds a value is understood at first. */
+export function guessColumns(table: Table, layout: AppLayout): Column[] {
+  const columns = sampleColumns(table).map((column) => ({
+    ...column,
+    role: roleOf(column, layout),
+  }));
+  const title = titleColumn(columns, layout);
+  const filled = columns.filter(({ values }) => values.length > 0);
+  return filled.map((column) => {
+    const role = column === title ? "title" : column.role;
+    const { index, label, values } = column;
+    return { index, label, role, example: exampleOf(values[0], role) };
+  });
+}
+
+function sampleColumns({ headings, body }: Table): Sampled[] {
+  const samples = Array.from({ length: MOST_COLUMNS }, (): string[] => []);
+  const width = Math.min(headings?.length ?? MOST_COLUMNS, MOST_COLUMNS);
+  for (const { cells } of body) {
+    for (let index = Math.min(cells.length, width) - 1; index >= 0; index--) {
+      const values = samples[index];
+      const cell = cells[index];
+      if (cell && values && values.length < VALUES_TO_JUDGE && isFilled(cell)) {
+        values.push(cell.trim());
+      }
+    }
+  }
+  return samples.slice(0, width).flatMap((values, index) => {
+    const heading = headings?.[index]?.trim() ?? "";
+    if (heading === "" && values.length === 0) return [];
+    const label = labelOf(heading) || `Column ${index + 1}`;
+    return { index, key: keyOf(heading), label, values };
+  });
+}
+
+function roleOf(column: Sampled, layout: AppLayout): ColumnRole {
+  const listed = listedRole(layout, column.key);
+  // "Yes" under "2FA" is valid Base32, and would give codes that mean nothing.
+  const isYesOrNo =
+    listed === "code" && layout === SPREADSHEET && all(column, isShortWord);
+  if (listed) return isYesOrNo ? "text" : listed;
+  const shape = shapeOfLabel(column.label);
+  if (!shape) return roleOfValues(column, layout);
+  return shape.type === "number" && shape.isSecret ? "secret" : shape.type;
+}
+
+/** Under a heading that says nothing, only what is plainly harmless shows. */
+function roleOfValues(column: Sampled, layout: AppLayout): ColumnRole {
+  if (all(column, (value) => /^otpauth:/i.test(value))) return "code";
+  if (all(column, (value) => /^(?:https?:|www\.)/i.test(value))) return "link";
+  if (all(column, isCardNumber)) return "cardNumber";
+  if (all(column, isWrittenDate)) return "date";
+  const isProse =
+    layout === SPREADSHEET &&
+    column.key !== "" &&
+    all(column, (value) => !NOT_PROSE.test(value));
+  return isProse ? "text" : "secret";
+}
+
+function all({ values }: Sampled, test: (value: string) => boolean): boolean {
+  return values.length > 0 && values.every(test);
+}
+
+function isShortWord(value: string): boolean {
+  return /^\D{1,9}$/.test(value);
+}
+
+function isWrittenDate(value: string): boolean {
+  return /\D/.test(value) && readDay(value, "day-first") !== null;
+}
+
+function titleColumn<Guess extends Sampled & Pick<Column, "role">>(
+  columns: readonly Guess[],
+  layout: AppLayout,
+): Guess | undefined {
+  if (columns.some(({ role }) => role === "title")) return undefined;
+  const isSheet = layout === SPREADSHEET;
+  const worded = columns.filter(
+    (column) =>
+      !isSheet ||
+      column.key === "title" ||
+      !all(column, (value) => NO_WORDS.test(value)),
+  );
+  const [named] = TITLE_HEADINGS.flatMap((heading) =>
+    worded.filter(({ key }) => key === heading),
+  );
+  if (named || !isSheet) return named;
+  const [first] = columns;
+  // A row with no title is named after its link.
+  if (first?.role === "link") return undefined;
+  const leads = first && worded.includes(first) && !shapeOfLabel(first.label);
+  return leads && first.role === "secret"
+    ? first
+    : worded.find(({ role }) => role === "text");
+}
+
+function exampleOf(value: string | undefined, role: ColumnRole): string | null {
+  if (!value || UNSHOWN.includes(role) || mentionsSecret(value)) return null;
+  return value.slice(0, EXAMPLE_LENGTH);
+}

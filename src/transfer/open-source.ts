@@ -1,0 +1,62 @@
+import { succeed } from "../ports/result";
+import { aegisSource } from "./aegis";
+import { bitwardenSource } from "./bitwarden";
+import { isLinkList, linkListSource } from "./code-links";
+import { readRows } from "./csv-rows";
+import type { Choices, ImportResult, Source } from "./import-model";
+import { asObject, parseJson } from "./json";
+import { isOwnTable, ownSource } from "./own-source";
+import { refusalOfBytes, refuse } from "./refusals";
+import { findTable } from "./table";
+import { tableSource } from "./table-source";
+
+const JSON_START = /^\s*(?:\{\s*(?:["}]|$)|\[\s*[{["\]])/;
+const MARKUP_START = /^\s*<(?:\?xml|!doctype|html)/i;
+
+/** Hands the file to the reader for its kind. */
+export function openSource(
+  bytes: Uint8Array,
+  choices: Choices,
+): ImportResult<Source> {
+  const refusal = refusalOfBytes(bytes);
+  if (refusal) return refusal;
+  const text = decode(bytes);
+  if (text === null) return refuse("not-utf8");
+  if (MARKUP_START.test(text)) return refuse("unknown-format");
+  if (JSON_START.test(text)) return openJson(text);
+  if (isLinkList(text)) return succeed(linkListSource(text));
+  return openTable(text, choices);
+}
+
+function decode(bytes: Uint8Array): string | null {
+  try {
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+  } catch {
+    return null;
+  }
+}
+
+function openJson(text: string): ImportResult<Source> {
+  const parsed = parseJson(text);
+  if (parsed === undefined) return refuse("damaged");
+  const file = asObject(parsed);
+  const isEncrypted =
+    file.encrypted === true ||
+    typeof file.db === "string" ||
+    "encryptedData" in file;
+  if (isEncrypted) return refuse("encrypted");
+  if ("items" in file) return succeed(bitwardenSource(file));
+  if ("db" in file) return succeed(aegisSource(asObject(file.db)));
+  return refuse("unknown-format");
+}
+
+function openTable(text: string, choices: Choices): ImportResult<Source> {
+  // No table starts with a zero byte, though it passes as UTF-8.
+  if (text.slice(0, 2).includes("\0")) return refuse("not-utf8");
+  const rows = readRows(text);
+  if (!rows.ok) return rows;
+  const table = findTable(rows.value, choices.hasHeadings);
+  return succeed(
+    isOwnTable(table) ? ownSource(table) : tableSource(table, choices),
+  );
+}

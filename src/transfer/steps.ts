@@ -1,0 +1,25 @@
+export interface Count {
+  readonly done: number;
+  readonly total: number;
+}
+
+/** Long work that pauses with a count, so that a screen can draw in between. */
+export type Steps<Value> = Generator<Count, Value, void>;
+
+/** How many items go between two pauses. */
+export const STEP_SIZE = 100;
+
+export function runAllSteps<Value>(steps: Steps<Value>): Value {
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
+
+/** Like `map`, but each item costs nothing until a step reaches it. */
+export function* mapLazily<Item, Made>(
+  items: readonly Item[],
+  make: (item: Item, index: number) => Made,
+): Generator<Made> {
+  let index = 0;
+  for (const item of items) yield make(item, index++);
+}

@@ -1,0 +1,179 @@
+import type { FieldType } from "../rules/model";
+import { countOf } from "../rules/plural";
+import { type AppLayout, layoutOf, SPREADSHEET } from "./app-layouts";
+import { guessColumns } from "./columns";
+import { isFilled, type Row } from "./csv-rows";
+import {
+  addCode,
+  addLinks,
+  addTitle,
+  dropRepeatedLinks,
+  newEntry,
+} from "./entry";
+import { addField, cleanText, joinExpiry } from "./entry-fields";
+import {
+  type FieldShape,
+  shapeOfLabel,
+  shapeOfType,
+  TEXT,
+} from "./field-shapes";
+import type { Choices, Column, DateOrder, Entry, Source } from "./import-model";
+import { labelWithin, setKind } from "./kinds";
+import { keyOf } from "./labels";
+import { addNotesOrFields, addPackedFields } from "./packed-fields";
+import { mapLazily } from "./steps";
+import { rowProblem, type Table } from "./table";
+import { orderOf } from "./typed-dates";
+
+/** How people stop a spreadsheet from dropping zeros: ="0123" or '0123. */
+const KEPT_AS_TEXT = /^(?:="(\d+)"|'(\+?\d+))$/;
+const TOTAL = /^(?:grand |sub ?)?totals?:?$/i;
+
+type CellReader = (entry: Entry, cell: string) => void;
+
+/** The one reader for spreadsheets and for every app's CSV: a record a row. */
+export function tableSource(table: Table, choices: Choices): Source {
+  const layout = layoutOf(table.headings?.map(keyOf) ?? []);
+  const columns = guessColumns(table, layout).map((column) => ({
+    ...column,
+    role: choices.roles?.[column.index] ?? column.role,
+  }));
+  const rows = withoutFolderRows(table.body, columns, layout);
+  const plans = columns.map((column) => {
+    const dates = judgeDates(column, rows);
+    const order = dates.order ?? choices.dateOrder ?? null;
+    return { ...column, ...dates, read: cellReader(column, layout, order) };
+  });
+  // The kind of item decides how the other cells are read.
+  const ordered = [
+    ...plans.filter(({ role }) => role === "kind"),
+    ...plans.filter(({ role }) => role !== "kind"),
+  ];
+
+  function rowEntry(row: Row): Entry {
+    const entry = newEntry(`Row ${row.number}`);
+    entry.refusal = rowProblem(row, table);
+    if (entry.refusal !== null) return entry;
+    for (const { index, read } of ordered) {
+      const cell = row.cells[index];
+      if (cell) read(entry, plainCell(cell, layout));
+    }
+    joinExpiry(entry);
+    dropRepeatedLinks(entry);
+    if (layout === SPREADSHEET && row === rows.at(-1) && isTotal(entry)) {
+      entry.refusal = "It looks like a row of totals.";
+    }
+    return entry;
+  }
+
+  return {
+    format: layout.app,
+    notices:
+      table.rowsAbove > 0
+        ? [`Left out ${countOf(table.rowsAbove, "row")} above the headings.`]
+        : [],
+    table: {
+      columns,
+      hasHeadings: table.headings !== null,
+      unclearDate: plans.find((plan) => plan.unclearDate)?.unclearDate ?? null,
+    },
+    count: rows.length,
+    entries: mapLazily(rows, rowEntry),
+  };
+}
+
+function isTotal({ title, fields }: Entry): boolean {
+  return (
+    TOTAL.test(title) && fields.every(({ value }) => !/[a-z]/i.test(value))
+  );
+}
+
+function plainCell(cell: string, layout: AppLayout): string {
+  if (cell.includes("\r")) return cell.replace(/\r\n?/g, "\n");
+  const kept = layout === SPREADSHEET ? KEPT_AS_TEXT.exec(cell) : null;
+  return kept?.[1] ?? kept?.[2] ?? cell;
+}
+
+function cellReader(
+  { label, role }: Column,
+  { rootFolder }: AppLayout,
+  order: DateOrder | null,
+): CellReader {
+  switch (role) {
+    case "title":
+      return addTitle;
+    case "notes":
+      return addNotesOrFields;
+    case "link":
+      return addLinks;
+    case "code":
+      return addCode;
+    case "kind":
+      return setKind;
+    case "fields":
+      return addPackedFields;
+    case "skip":
+      return () => undefined;
+    case "category":
+      return (entry, cell) => {
+        if (entry.category) addField(entry, label, cell, TEXT);
+        else entry.category = cleanText(cell).replace(rootFolder ?? "", "");
+      };
+    default:
+      return fieldReader(label, role, order);
+  }
+}
+
+function fieldReader(
+  label: string,
+  type: FieldType,
+  order: DateOrder | null,
+): CellReader {
+  const named = shapeOfLabel(label);
+  // A BVN is a secret that keeps its number pad.
+  const shape: FieldShape =
+    type === "secret" && named?.type === "number"
+      ? { type: "number", isSecret: true }
+      : shapeOfType(type);
+  return (entry, cell) => {
+    const exact = labelWithin(entry, label);
+    addField(entry, exact, cell, exact === label ? shape : undefined, order);
+  };
+}
+
+/** One date that can only be read one way round settles its whole column. */
+function judgeDates(
+  { index, role }: Column,
+  rows: readonly Row[],
+): { order: DateOrder | null; unclearDate: string | null } {
+  const orders = new Set<DateOrder>();
+  let unclearDate: string | null = null;
+  for (const { cells } of role === "date" ? rows : []) {
+    const text = cells[index]?.trim() ?? "";
+    const order = orderOf(text);
+    if (order === "either") unclearDate ??= text;
+    else if (order) orders.add(order);
+  }
+  const [order, other] = orders;
+  return order && !other
+    ? { order, unclearDate: null }
+    : { order: null, unclearDate };
+}
+
+/** NordPass and LastPass write a row for each folder. Those are not entries. */
+function withoutFolderRows(
+  rows: readonly Row[],
+  columns: readonly Column[],
+  { folderMark }: AppLayout,
+): readonly Row[] {
+  if (folderMark === undefined) return rows;
+  const at = columns.find(({ role }) => role === "category")?.index ?? -1;
+  const folders = new Set(rows.map(({ cells }) => cells[at]));
+  const marked = columns.find(({ role }) => role === folderMark.role);
+  return rows.filter(({ cells }) => {
+    if (marked && cells[marked.index] === folderMark.value) return false;
+    // Older NordPass files have no mark: the row is the folder's name alone.
+    const [name, more] = cells.filter(isFilled);
+    return more !== undefined || !folders.has(name);
+  });
+}

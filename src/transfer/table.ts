@@ -1,0 +1,104 @@
+import {
+  layoutOf,
+  listedRole,
+  SPREADSHEET,
+  TITLE_HEADINGS,
+} from "./app-layouts";
+import { isFilled, type Row } from "./csv-rows";
+import { shapeOfLabel } from "./field-shapes";
+import { keyOf, labelOf } from "./labels";
+
+export interface Table {
+  /** Null when the file starts straight in with its records. */
+  readonly headings: readonly string[] | null;
+  /** Titles and the like, which are not entries. */
+  readonly rowsAbove: number;
+  readonly body: readonly Row[];
+}
+
+export const MOST_COLUMNS = 500;
+
+const ROWS_TO_JUDGE = 20;
+const LONGEST_HEADING = 80;
+const DATA_SIGN = /\d{3}|@|:\/\/|^[\s\d.,/-]+$/;
+
+interface Candidate {
+  readonly index: number;
+  /** Cells that differ, since a row of group names repeats itself. */
+  readonly width: number;
+  readonly known: number;
+  readonly couldBeHeadings: boolean;
+}
+
+/** `hasHeadings` is the user's word, where they have given it. */
+export function findTable(rows: readonly Row[], hasHeadings?: boolean): Table {
+  const found = headingIndex(rows.slice(0, ROWS_TO_JUDGE).map(judgeRow));
+  if (!(hasHeadings ?? found !== null)) {
+    return { headings: null, rowsAbove: 0, body: rows };
+  }
+  const index = found ?? 0;
+  return {
+    headings: rows[index]?.cells ?? [],
+    rowsAbove: index,
+    body: rows.slice(index + 1),
+  };
+}
+
+/** Whatever stands above the headings is narrower than they are. */
+function headingIndex(candidates: readonly Candidate[]): number | null {
+  let best: Candidate | null = null;
+  let widest = 0;
+  for (const next of candidates) {
+    const isBetter = next.width > widest && next.known >= (best?.known ?? 0);
+    if (next.couldBeHeadings && isBetter) best = next;
+    widest = Math.max(widest, next.width);
+  }
+  const isTitleLine = best && best.known < 2 && best.width * 2 <= widest;
+  return best && !isTitleLine ? best.index : null;
+}
+
+function judgeRow({ cells }: Row, index: number): Candidate {
+  const filled = [...new Set(cells.slice(0, MOST_COLUMNS).filter(isFilled))];
+  const words = filled.filter(
+    (cell) => cell.length <= LONGEST_HEADING && !DATA_SIGN.test(cell),
+  );
+  const unknown = words.filter((cell) => !isKnownHeading(cell));
+  const known = words.length - unknown.length;
+  // A password taken for a heading would become a label, in plain view.
+  const odd =
+    filled.length -
+    words.length +
+    unknown.filter((cell) => /\S\d|[!$%^*]/.test(cell)).length;
+  return {
+    index,
+    width: filled.length,
+    known,
+    couldBeHeadings:
+      odd === 0 ||
+      known > 2 * odd ||
+      layoutOf(words.map(keyOf)) !== SPREADSHEET,
+  };
+}
+
+function isKnownHeading(cell: string): boolean {
+  const key = keyOf(cell);
+  return (
+    TITLE_HEADINGS.includes(key) ||
+    listedRole(SPREADSHEET, key) !== null ||
+    shapeOfLabel(labelOf(cell)) !== null
+  );
+}
+
+/** Cells that have slipped out of their columns could put a secret on show. */
+export function rowProblem(
+  { cells, isBroken }: Row,
+  { headings }: Table,
+): string | null {
+  if (isBroken) return "It has a stray quotation mark. Correct the row.";
+  const width = Math.min(headings?.length ?? MOST_COLUMNS, MOST_COLUMNS);
+  if (cells.length > width && cells.slice(width).some(isFilled)) {
+    return "It has more cells than there are columns. Look for a stray comma.";
+  }
+  const isRepeat = headings?.every((heading, at) => heading === cells[at]);
+  return isRepeat ? "It repeats the headings." : null;
+}
