@@ -30,11 +30,11 @@ export async function derivePinKey(
 
 /** Uses nothing from the device, so the words alone work on any phone. */
 export function derivePhraseKey(
-  entropy: Uint8Array,
+  secret: Uint8Array,
   salt: Uint8Array,
   purpose: "vault" | "backup",
 ): Promise<Uint8Array> {
-  return expand(entropy, salt, purpose);
+  return expand(secret, salt, purpose);
 }
 
 function expand(

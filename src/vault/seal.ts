@@ -26,7 +26,7 @@ export async function sealInPieces(
 ): Promise<readonly [nonce: Uint8Array, ciphertextAndTag: Uint8Array]> {
   // The cipher copies the key before it first yields, so no wipe can come
   // between this check and its use.
-  if (key.every((byte) => byte === 0)) throw new Error("The key was wiped");
+  if (isWiped(key)) throw new Error("The key was wiped");
   const nonce = source.random(NONCE_BYTES);
   const cipher = gcm(key, nonce, associatedData(name));
   return [nonce, await cipher.encrypt(plaintext)];
@@ -52,6 +52,10 @@ export async function unseal(
   const nonce = sealed.subarray(0, NONCE_BYTES);
   const cipher = gcm(key, nonce, associatedData(name));
   return cipher.decrypt(sealed.subarray(NONCE_BYTES)).catch(() => null);
+}
+
+export function isWiped(key: Uint8Array): boolean {
+  return key.every((byte) => byte === 0);
 }
 
 function associatedData(name: string): Uint8Array {

@@ -1,0 +1,18 @@
+import { expireBin } from "../ledger/bin-changes";
+import { isWhole } from "../ledger/ledger";
+import { bestEffort } from "../outcome";
+import { filesOn } from "../storage/desk";
+import { sweep } from "../storage/sweep";
+import { commit, type Unlocked } from "./unlocked";
+
+/**
+ * Clears what interrupted commands left behind, and empties the bin of what
+ * has expired. A damaged page may name any row or file, so it stops all this.
+ */
+export async function tidyUp(open: Unlocked): Promise<void> {
+  const { vault, store } = open;
+  if (!isWhole(store.get())) return;
+  await bestEffort(sweep(vault, store, filesOn(open.desk)));
+  const expiry = expireBin(store.get(), vault.ports.clock.now());
+  if (expiry) await bestEffort(commit(open, expiry));
+}
