@@ -1,4 +1,4 @@
-import { type FieldName, parse, type ParseResult } from "mrz";
+import { type FieldName, parse, type ParseResult, states } from "mrz";
 
 import { fail, type Result, succeed } from "../ports/result";
 import { findZones, stateOf, type Zone } from "./passport-zone";
@@ -76,4 +76,14 @@ export function readPassportText(
     if (passesChecks(parsed)) return succeed(readingOf(zone, parsed, today));
   }
   return fail(zones.length === 0 ? "not-found" : "check-digit");
+}
+
+const COUNTRIES: Readonly<Record<string, string>> = {
+  ...states,
+  GBR: "United Kingdom",
+};
+
+/** A code that names no known country is given back as it is. */
+export function countryName(code: string): string {
+  return COUNTRIES[code]?.replace(" (the)", "") ?? code;
 }

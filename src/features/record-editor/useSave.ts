@@ -1,0 +1,39 @@
+import { Keyboard } from "react-native";
+
+import { useOpenVault, usePorts } from "../../session/context";
+import { editFailureText } from "../../session/failure-text";
+import { useRouter } from "../../session/useRouter";
+import { useToast } from "../../ui/useToast";
+import { useEditor } from "./editor-context";
+import { problemsOf, resultOf } from "./editor-result";
+
+export function useSave(leave: (go: () => void) => void): () => Promise<void> {
+  const { get, dispatch } = useEditor();
+  const vault = useOpenVault();
+  const { clock } = usePorts();
+  const router = useRouter();
+  const toast = useToast();
+
+  return async () => {
+    Keyboard.dismiss();
+    dispatch({ kind: "try-save", now: clock.now() });
+    const state = get();
+    const [place] = problemsOf(state).keys();
+    if (place) {
+      dispatch({ kind: "show", place });
+      return;
+    }
+    const saved = await vault.saveRecord(resultOf(state));
+    if (!saved.ok) {
+      dispatch({ kind: "write-failed", text: editFailureText(saved.reason) });
+      dispatch({ kind: "show", place: "top" });
+      return;
+    }
+    toast("Record saved");
+    leave(() =>
+      state.stored
+        ? router.goBack()
+        : router.replace("Record", { recordId: state.record.id }),
+    );
+  };
+}
