@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import { z } from "zod";
 
 import { ATTACHMENT_MAX_BYTES } from "../../rules/attachment";
 import { FIELD_TYPES } from "../../rules/model";
@@ -13,7 +13,7 @@ export type Lists = Omit<ArchiveContents, keyof ArchiveFacts>;
 
 const text = z.string();
 const flag = z.optional(z.boolean());
-const count = z.int().check(z.nonnegative());
+const count = z.int().min(0);
 const fieldType = z.enum(FIELD_TYPES);
 
 const category = z.object({
@@ -51,7 +51,7 @@ const version = z.object({
   updatedAt: text,
 });
 
-const record = z.extend(version, {
+const record = version.extend({
   id: text,
   categoryId: text,
   title: text,
@@ -62,7 +62,7 @@ const record = z.extend(version, {
       id: text,
       kind: z.enum(["pdf", "image"]),
       fileName: text,
-      sizeBytes: z.int().check(z.positive(), z.lte(ATTACHMENT_MAX_BYTES)),
+      sizeBytes: z.int().min(1).max(ATTACHMENT_MAX_BYTES),
       encPath: text,
       createdAt: text,
     }),
@@ -79,7 +79,7 @@ const record = z.extend(version, {
   createdAt: text,
 });
 
-const factsPiece: z.ZodMiniType<FactsPiece> = z.object({
+const factsPiece: z.ZodType<FactsPiece> = z.object({
   madeAt: text,
   trialStart: text,
   entitlement: z.nullable(
@@ -96,8 +96,8 @@ const factsPiece: z.ZodMiniType<FactsPiece> = z.object({
   total: count,
 });
 
-const listPiece: z.ZodMiniType<Partial<Lists>> = z.partial(
-  z.strictObject({
+const listPiece: z.ZodType<Partial<Lists>> = z
+  .strictObject({
     categories: z.array(category),
     records: z.array(record),
     bin: z.array(
@@ -106,8 +106,8 @@ const listPiece: z.ZodMiniType<Partial<Lists>> = z.partial(
     histories: z.array(
       z.object({ recordId: text, versions: z.array(version) }),
     ),
-  }),
-);
+  })
+  .partial();
 
 export function parseFacts(plain: Uint8Array): FactsPiece | null {
   return parse(factsPiece, plain);
@@ -119,7 +119,7 @@ export function parseList(plain: Uint8Array): Partial<Lists> | null {
 
 /** A seal proves who wrote a piece, not that their program wrote it well. */
 function parse<Value>(
-  shape: z.ZodMiniType<Value>,
+  shape: z.ZodType<Value>,
   plain: Uint8Array,
 ): Value | null {
   // The value goes on as it was written, since zod's copy would silently drop
