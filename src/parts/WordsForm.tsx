@@ -23,7 +23,7 @@ import {
 
 export interface WordsScreenProps extends Pick<
   ScreenLayoutProps,
-  "title" | "actions" | "scheme" | "onBack"
+  "title" | "actions" | "scheme" | "onBack" | "children"
 > {
   heading: string;
   text: string;
@@ -47,6 +47,7 @@ export function WordsForm({
   positions,
   initial = {},
   onSubmit,
+  children,
   ...screen
 }: Props): ReactNode {
   useCaptureBlock();
@@ -128,6 +129,7 @@ export function WordsForm({
     <Screen {...screen} footer={footer}>
       <Intro title={heading} text={text} />
       {isWhole ? <Columns gap="sm">{fields}</Columns> : fields}
+      {children}
     </Screen>
   );
 }

@@ -36,19 +36,16 @@ export function SetupScreen({ navigation }: ScreenProps<"Setup">): ReactNode {
   const [step, setStep] = useState<Step>({ number: 1 });
   const sheet = usePhraseSheet(phrase);
 
-  const frame = {
-    scheme: "dark",
-    actions: (
-      <Text variant="small" tone="third">
-        Step {step.number} of 3
-      </Text>
-    ),
-  } as const;
+  const progress = (
+    <Text variant="small" tone="third">
+      Step {step.number} of 3
+    </Text>
+  );
 
   if (step.number === 1) {
     return (
       <ChoosePin
-        {...frame}
+        actions={progress}
         prompt="Choose a PIN"
         onBack={() => navigation.goBack()}
         onChosen={(pin) => setStep({ number: 2, pin })}
@@ -60,7 +57,7 @@ export function SetupScreen({ navigation }: ScreenProps<"Setup">): ReactNode {
   if (step.number === 2) {
     return (
       <Screen
-        {...frame}
+        actions={progress}
         onBack={() => setStep({ number: 1 })}
         footer={
           <>
@@ -101,7 +98,7 @@ export function SetupScreen({ navigation }: ScreenProps<"Setup">): ReactNode {
 
   return (
     <WordsForm
-      {...frame}
+      actions={progress}
       heading="Confirm 3 words"
       text="Type them from your written copy, to be sure that it is right."
       positions={positions}

@@ -30,7 +30,7 @@ export function WelcomeScreen({
 }: ScreenProps<"Welcome">): ReactNode {
   const isShort = useIsShortWindow();
   return (
-    <Screen scheme="dark" body="filled">
+    <Screen body="filled">
       <Stack grow pad="sm" gap="xxl">
         <Inline>
           <Logo size={25} />

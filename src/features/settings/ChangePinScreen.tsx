@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 import { ChoosePin } from "../../parts/ChoosePin";
 import { countdownText, pinFailureText } from "../../parts/pin-text";
 import { PinGate } from "../../parts/PinGate";
-import { useOpenVault, useVault } from "../../session/context";
+import { useOpenVault, useSnapshot, useVault } from "../../session/context";
 import type { ScreenProps } from "../../session/route-types";
 import { useToast } from "../../ui/useToast";
 
@@ -12,6 +12,7 @@ export function ChangePinScreen({
 }: ScreenProps<"ChangePin">): ReactNode {
   const vault = useVault();
   const openVault = useOpenVault();
+  const { usesBiometrics } = useSnapshot();
   const toast = useToast();
   const [pin, setPin] = useState<string | null>(null);
   const [error, setError] = useState<string | null>(null);
@@ -30,7 +31,11 @@ export function ChangePinScreen({
   const change = async (newPin: string): Promise<void> => {
     const result = await openVault.changePin(pin, newPin);
     if (result.ok) {
-      toast("PIN changed");
+      toast(
+        usesBiometrics
+          ? "PIN changed. Fingerprint or face unlock is now off."
+          : "PIN changed",
+      );
       if (navigation.isFocused()) navigation.goBack();
       return;
     }

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
-import type { AutoLockSec } from "../../rules/model";
 import { useOpenVault, usePorts, useSnapshot } from "../../session/context";
 import { editFailureText } from "../../session/failure-text";
+import { useReport } from "../../session/useReport";
 import { useRouter } from "../../session/useRouter";
 import { Group } from "../../ui/Group";
 import { Row } from "../../ui/Row";
@@ -25,11 +25,7 @@ export function LockSection(): ReactNode {
   const { biometrics } = usePorts();
   const { autoLockSec, usesBiometrics } = useSnapshot();
   const toast = useToast();
-
-  async function setAutoLock(seconds: AutoLockSec): Promise<void> {
-    const result = await vault.setAutoLock(seconds);
-    if (!result.ok) toast(editFailureText(result.reason));
-  }
+  const report = useReport();
 
   async function setBiometrics(on: boolean): Promise<void> {
     const result = await vault.setBiometrics(on);
@@ -73,7 +69,9 @@ export function LockSection(): ReactNode {
             label="Auto-lock"
             value={autoLockSec}
             options={AUTO_LOCK_DELAYS}
-            onChange={setAutoLock}
+            onChange={(seconds) =>
+              report(vault.setAutoLock(seconds), "Auto-lock changed")
+            }
           />
         </Stack>
       </Group>

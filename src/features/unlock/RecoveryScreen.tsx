@@ -6,6 +6,7 @@ import type { Phrase } from "../../rules/model";
 import { useVault } from "../../session/context";
 import { editFailureText } from "../../session/failure-text";
 import type { ScreenProps } from "../../session/route-types";
+import { Notice } from "../../ui/Notice";
 
 const MISMATCH = "Phrase does not match this vault";
 
@@ -50,7 +51,16 @@ export function RecoveryScreen({
       mismatchText={MISMATCH}
       onBack={() => navigation.goBack()}
       onPhrase={check}
-    />
+    >
+      <Notice
+        tone="third"
+        text="With neither the PIN nor the phrase, nobody can open this vault."
+        action={{
+          label: "Start again",
+          onPress: () => navigation.navigate("DeleteVault"),
+        }}
+      />
+    </PhraseInput>
   ) : (
     <ChoosePin
       title="Recover vault"
