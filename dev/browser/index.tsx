@@ -1,0 +1,26 @@
+import { registerRootComponent } from "expo";
+
+import { App } from "../../App";
+import { startSession } from "../../src/session/session";
+import { createVault } from "../../src/vault/vault";
+import { createLocalBilling } from "../local-billing";
+import { createControls } from "./controls";
+import { Desk } from "./panel/Desk";
+import { pressPadKey } from "./pin-keys";
+import { createPorts, vaultPorts } from "./ports";
+import { prefetchVendor } from "./stand-ins/vendor";
+
+const vault = createVault(vaultPorts);
+const ports = createPorts(createLocalBilling(vault, vaultPorts.clock));
+const session = startSession(vault, ports);
+const controls = createControls(vault);
+
+window.papertinDev = controls;
+addEventListener("keydown", pressPadKey);
+addEventListener("load", prefetchVendor);
+
+registerRootComponent(() => (
+  <Desk vault={vault} controls={controls}>
+    <App session={session} />
+  </Desk>
+));

@@ -1,0 +1,20 @@
+function padKeyName({ key, ctrlKey, metaKey }: KeyboardEvent): string | null {
+  if (ctrlKey || metaKey) return null;
+  if (key === "Backspace") return "Delete digit";
+  return /^\d$/.test(key) ? key : null;
+}
+
+function shownButton(name: string): HTMLElement | undefined {
+  return [...document.querySelectorAll<HTMLElement>("[role=button]")].findLast(
+    (button) =>
+      (button.ariaLabel ?? button.textContent) === name &&
+      button.checkVisibility(),
+  );
+}
+
+/** Lets a computer's keyboard press the keys of the PIN pad that is showing. */
+export function pressPadKey(event: KeyboardEvent): void {
+  const name = padKeyName(event);
+  if (!name || document.activeElement?.matches("input, textarea")) return;
+  if (shownButton("Delete digit")) shownButton(name)?.click();
+}
