@@ -70,6 +70,12 @@ export function parseOtpSetup(text: string): Parsed {
   return refusal("unsupported-type", message);
 }
 
+/** Whose code a link says it is, even a link that is refused. */
+export function otpNamesOf(text: string): Pick<OtpSetup, "issuer" | "account"> {
+  const [, , label = "", query = ""] = LINK.exec(text.trim()) ?? [];
+  return namesOf(label, paramsOf(query)?.get("issuer"));
+}
+
 export function otpCode(
   setup: Omit<OtpSetup, "issuer" | "account">,
   unixSeconds: number,

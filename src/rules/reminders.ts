@@ -1,5 +1,6 @@
 import type { Alert } from "../ports/system";
 import {
+  dayOf,
   instantOf,
   lastDayOf,
   momentAt,
@@ -13,6 +14,8 @@ import { compareText } from "./text";
 /** iOS holds 64 pending notifications. */
 const ALERTS_MAX = 60;
 const YEARS_AHEAD = 3;
+
+export const UPCOMING_DAYS = 30;
 
 const MONTHS_APART: Readonly<Record<Repeat, number>> = {
   none: 0,
@@ -39,6 +42,15 @@ export function nextOccurrences(
   now: number,
 ): Occurrence[] {
   return occurrences(records, momentAt(now), momentAfter);
+}
+
+/** Those due by the end of the thirtieth day from today. */
+export function upcoming(
+  next: readonly Occurrence[],
+  now: number,
+): Occurrence[] {
+  const lastDay = shiftDay(today(now), UPCOMING_DAYS, "day");
+  return next.filter(({ moment }) => dayOf(moment) <= lastDay);
 }
 
 /** When each reminder was last due, latest first. */
