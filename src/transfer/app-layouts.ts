@@ -12,6 +12,8 @@ export interface AppLayout {
   readonly roles?: Roles;
   /** The folder that holds everything, which is no use as a category. */
   readonly rootFolder?: RegExp;
+  /** An inner name that follows each heading, and is no use in a label. */
+  readonly headingTail?: RegExp;
   /** The cell that marks a row as a folder and not an item. */
   readonly folderMark?: { readonly role: ColumnRole; readonly value: string };
 }
@@ -55,6 +57,14 @@ const LAYOUTS: readonly AppLayout[] = [
     rootFolder: /^\(none\)$/,
   },
   {
+    app: "LastPass",
+    marks: "profilename profilelanguage",
+    roles: [
+      ["title", "profilename"],
+      ["skip", "profilelanguage"],
+    ],
+  },
+  {
     app: "1Password",
     marks: "title favorite archived",
     roles: [["skip", "favorite archived"]],
@@ -62,6 +72,7 @@ const LAYOUTS: readonly AppLayout[] = [
   {
     app: "1Password",
     marks: "title uuid",
+    headingTail: /\(\w+\)$/,
     roles: [
       ["kind", "type"],
       ["skip", "uuid scope autosubmit ainfo createddate modifieddate"],

@@ -1,3 +1,4 @@
+import { otpNamesOf } from "../rules/otp";
 import { countOf } from "../rules/plural";
 import { accountEntry, codeEntry } from "./code-account";
 import { addNotes, refusedEntry } from "./entry";
@@ -16,6 +17,7 @@ const CODE_LINK = /^(?:otpauth(?:-migration)?|steam):\/\//i;
 /** What QR readers and lists put before a link. */
 const LEAD = /^(?:QR-Code:|[-*] |\d+[.)] )/;
 const NOT_AN_ENTRY = /^(?:#|\/\/|```|$)/;
+const BETWEEN_LINKS = /,(?=otpauth:)/;
 const LINE_END = /\r\n?|\n/;
 const LINES_TO_JUDGE = 50;
 
@@ -29,7 +31,9 @@ function linesOf(text: string, limit?: number): Line[] {
   text.split(LINE_END, limit).forEach((line, index) => {
     const trimmed = line.trim();
     if (NOT_AN_ENTRY.test(trimmed)) return;
-    lines.push({ place: `Line ${index + 1}`, text: trimmed.replace(LEAD, "") });
+    for (const link of trimmed.replace(LEAD, "").split(BETWEEN_LINKS)) {
+      lines.push({ place: `Line ${index + 1}`, text: link });
+    }
   });
   return lines;
 }
@@ -78,18 +82,8 @@ function linkEntry({ place, text }: Line): Entry {
   if (!CODE_LINK.test(text)) {
     return refusedEntry(place, "This line is not an otpauth link.");
   }
-  // Read here as well as by the rule, since a refused code still needs its name.
-  const path = /^otpauth:\/\/\w*\/([^?]*)\?/i.exec(text)?.[1] ?? "";
-  const query = new URLSearchParams(
-    `label=${path.replace(/[&+]/g, encodeURIComponent)}&${text.slice(text.indexOf("?") + 1)}`,
-  );
-  const [prefix = "", ...rest] = (query.get("label") ?? "").split(":");
-  const names = {
-    issuer: query.get("issuer") || (rest.length > 0 ? prefix : ""),
-    name: rest.length > 0 ? rest.join(":") : prefix,
-  };
-  const entry = codeEntry(place, names, text);
-  const display = query.get("codeDisplay");
+  const entry = codeEntry(place, otpNamesOf(text), text);
+  const display = new URLSearchParams(text).get("codeDisplay");
   if (display) addEnteDetails(entry, display);
   return entry;
 }

@@ -14,7 +14,7 @@ import { readDay } from "./typed-dates";
 
 const VALUES_TO_JUDGE = 30;
 const EXAMPLE_LENGTH = 60;
-const NO_WORDS = /^[\d\s+.,/-]+$/;
+const NO_NAME = /^(?:[\d\s+.,/-]+|true|false|yes|no)$/i;
 const NOT_PROSE = /[\d!#$%*=^_~]|[a-z][A-Z]/;
 const UNSHOWN: readonly ColumnRole[] = [
   "secret",
@@ -34,7 +34,7 @@ interface Sampled {
 
 /** How each column that holds a value is understood at first. */
 export function guessColumns(table: Table, layout: AppLayout): Column[] {
-  const columns = sampleColumns(table).map((column) => ({
+  const columns = sampleColumns(table, layout).map((column) => ({
     ...column,
     role: roleOf(column, layout),
   }));
@@ -47,7 +47,10 @@ export function guessColumns(table: Table, layout: AppLayout): Column[] {
   });
 }
 
-function sampleColumns({ headings, body }: Table): Sampled[] {
+function sampleColumns(
+  { headings, body }: Table,
+  { headingTail }: AppLayout,
+): Sampled[] {
   const samples = Array.from({ length: MOST_COLUMNS }, (): string[] => []);
   const width = Math.min(headings?.length ?? MOST_COLUMNS, MOST_COLUMNS);
   for (const { cells } of body) {
@@ -62,7 +65,8 @@ function sampleColumns({ headings, body }: Table): Sampled[] {
   return samples.slice(0, width).flatMap((values, index) => {
     const heading = headings?.[index]?.trim() ?? "";
     if (heading === "" && values.length === 0) return [];
-    const label = labelOf(heading) || `Column ${index + 1}`;
+    const label =
+      labelOf(heading.replace(headingTail ?? "", "")) || `Column ${index + 1}`;
     return { index, key: keyOf(heading), label, values };
   });
 }
@@ -113,7 +117,7 @@ function titleColumn<Guess extends Sampled & Pick<Column, "role">>(
     (column) =>
       !isSheet ||
       column.key === "title" ||
-      !all(column, (value) => NO_WORDS.test(value)),
+      !all(column, (value) => NO_NAME.test(value)),
   );
   const [named] = TITLE_HEADINGS.flatMap((heading) =>
     worded.filter(({ key }) => key === heading),

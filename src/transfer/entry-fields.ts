@@ -1,4 +1,5 @@
 import { passesLuhn } from "../rules/checksums";
+import { isDay } from "../rules/dates";
 import { FIELD_TYPE_NAMES } from "../rules/field";
 import type { FieldValue } from "../rules/model";
 import {
@@ -87,7 +88,7 @@ function fitShape(value: string, wanted: FieldShape): FieldShape {
   }
   const fits =
     wanted.type === "date"
-      ? readDay(value, null) === value
+      ? isDay(value)
       : wanted.type !== "number" || DIGITS.test(value);
   if (fits) return wanted;
   return wanted.isSecret ? SECRET : TEXT;

@@ -10,6 +10,9 @@ import { mentionsSecret, showsSecret } from "./secret-signs";
 const NO_ADDRESS = /^(?:https?:\/\/(?:sn)?)?$/i;
 const BETWEEN_ADDRESSES = /\n|(?:[,;] ?| )(?=[a-z]{2,20}:\/\/|www\.)/i;
 
+/** A shorter secret turns up in a note by chance. */
+const SHORTEST_TELLING = 6;
+
 export function newEntry(place: string): Entry {
   return {
     place,
@@ -38,7 +41,11 @@ export function addTitle(entry: Entry, text: string): void {
 
 export function addNotes(entry: Entry, text: string): void {
   const notes = cleanText(text);
-  if (mentionsSecret(notes)) hide(entry, "Note", notes);
+  const repeatsSecret = entry.fields.some(
+    ({ isSecret, value }) =>
+      isSecret && value.length >= SHORTEST_TELLING && notes.includes(value),
+  );
+  if (repeatsSecret || mentionsSecret(notes)) hide(entry, "Note", notes);
   else entry.notes = `${entry.notes}\n${notes}`.trim();
 }
 

@@ -11,7 +11,8 @@ export function contentKey({
   links,
 }: VaultRecord): string {
   const parts = fields.map(
-    ({ label, value }) => `${label.trim()}\x01${value.trim()}`,
+    ({ label, value, isSecret }) =>
+      `${label.trim()}\x01${isSecret ? value : value.trim()}`,
   );
   for (const { url } of links) parts.push(url);
   return `${title}\0${notes.trim()}\0${parts.sort().join("\0")}`;

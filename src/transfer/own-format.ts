@@ -56,14 +56,14 @@ export function remindersCell(reminders: readonly Schedule[]): string {
     .map(({ fireAt, repeat }) =>
       repeat === "none" ? fireAt : `${fireAt} ${repeat}`,
     )
-    .join("; ");
+    .join(" | ");
 }
 
 /** Null when the cell is no longer as it was written. */
 export function remindersOfCell(cell: string): Schedule[] | null {
   if (cell.trim() === "") return [];
   const schedules: Schedule[] = [];
-  for (const part of cell.split(";")) {
+  for (const part of cell.split("|")) {
     const [fireAt = "", repeat = "none"] = part.trim().split(" ");
     const isRepeat =
       repeat === "none" || repeat === "monthly" || repeat === "yearly";

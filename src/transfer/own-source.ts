@@ -4,7 +4,7 @@ import { REMINDERS_MAX } from "../rules/record";
 import type { Row } from "./csv-rows";
 import { newEntry } from "./entry";
 import { addExactField, addField } from "./entry-fields";
-import { SECRET, shapeOfLabel, TEXT } from "./field-shapes";
+import { type FieldShape, SECRET, shapeOfLabel, TEXT } from "./field-shapes";
 import type { Entry, Source } from "./import-model";
 import { keyOf } from "./labels";
 import {
@@ -18,6 +18,7 @@ import { rowProblem, type Table } from "./table";
 
 type OwnColumn = (typeof OWN_COLUMNS)[number];
 type CellOf = (row: Row, column: OwnColumn) => string;
+type ShapeOf = (label: string) => FieldShape;
 type RecordRows = [Row, ...Row[]];
 
 const MARKS = ["title", "fieldlabel", "fieldvalue"];
@@ -36,7 +37,15 @@ export function ownSource(table: Table): Source {
   );
   const cellOf: CellOf = (row, column) =>
     unguardFormula(row.cells[places.get(column) ?? -1] ?? "");
-  const groups = groupRows(table, cellOf);
+  const repeated = REPEATED.map((column) => places.get(column) ?? -1);
+  const groups = groupRows(table, repeated);
+  // The same few labels fill the whole file.
+  const shapes = new Map<string, FieldShape>();
+  const shapeOf: ShapeOf = (label) => {
+    const shape = shapes.get(label) ?? shapeOfLabel(label) ?? SECRET;
+    shapes.set(label, shape);
+    return shape;
+  };
   const known = [...places.values()];
   const hasOthers = keys.some((key, at) => key !== "" && !known.includes(at));
   return {
@@ -49,17 +58,17 @@ export function ownSource(table: Table): Source {
     entries: mapLazily(groups, (rows) => {
       const entry = newEntry(`Row ${rows[0].number}`);
       entry.refusal = rowProblem(rows[0], table);
-      if (entry.refusal === null) fillEntry(entry, rows, cellOf);
+      if (entry.refusal === null) fillEntry(entry, rows, cellOf, shapeOf);
       return entry;
     }),
   };
 }
 
 /** A row that cannot be read is a group of its own, so that it is reported. */
-function groupRows(table: Table, cellOf: CellOf): RecordRows[] {
+function groupRows(table: Table, repeated: readonly number[]): RecordRows[] {
   const groups: RecordRows[] = [];
   const belongs = (row: Row, [first]: RecordRows): boolean =>
-    REPEATED.every((column) => cellOf(row, column) === cellOf(first, column));
+    repeated.every((at) => (row.cells[at] ?? "") === (first.cells[at] ?? ""));
   let open: RecordRows | null = null;
   for (const row of table.body) {
     if (rowProblem(row, table) !== null) groups.push([row]);
@@ -72,7 +81,12 @@ function groupRows(table: Table, cellOf: CellOf): RecordRows[] {
   return groups;
 }
 
-function fillEntry(entry: Entry, rows: RecordRows, cellOf: CellOf): void {
+function fillEntry(
+  entry: Entry,
+  rows: RecordRows,
+  cellOf: CellOf,
+  shapeOf: ShapeOf,
+): void {
   const [first] = rows;
   entry.category = cellOf(first, "category").trim();
   entry.title = cellOf(first, "title").trim();
@@ -81,7 +95,9 @@ function fillEntry(entry: Entry, rows: RecordRows, cellOf: CellOf): void {
     const label = cellOf(row, "field_label") || FIELD_TYPE_NAMES.secret;
     const value = cellOf(row, "field_value");
     if (value === "") continue;
-    addExactField(entry, label, value, shapeOfLabel(label) ?? SECRET);
+    // Only a secret keeps spaces at its ends in the vault.
+    const shape = value === value.trim() ? shapeOf(label) : SECRET;
+    addExactField(entry, label, value, shape);
   }
   for (const { label, url } of linksOfCell(cellOf(first, "links"))) {
     const link = parseLink(url);

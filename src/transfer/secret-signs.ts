@@ -6,7 +6,7 @@ import { passesLuhn } from "../rules/checksums";
 const CARD_DIGITS = /\b\d{4}(?:[ -]?\d){11,15}\b/g;
 
 const PLAIN_SECRET =
-  /otpauth(?:-migration)?:|steam:\/\/|PRIVATE KEY-|:\/\/[^\s/:@]*:[^\s/@]+@|[?&#;](?:\w{0,20}(?:password|passwd|token|secret|api_?key)|pwd|pass|pin)=|\b(?:pin|cvv|cvc|bvn|nin|puk)\W{0,3}(?:is )?\d{3}/i;
+  /otpauth(?:-migration)?:|steam:\/\/|secret=|PRIVATE KEY-|:\/\/[^\s/:@]*:[^\s/@]+@|[?&#;](?:\w{0,20}(?:password|passwd|token|api_?key)|pwd|pass|pin)=|\b(?:pin|cvv|cvc|bvn|nin|puk)\W{0,3}(?:is )?\d{3}/i;
 
 const LABELLED_SECRET =
   /(?:pass(?:word|code|phrase)|\b(?:pass|pwd?|pin|cvv|cvc|bvn|nin|secret|token|(?:security|recovery|backup|access|secret|private|api) (?:codes?|key|answer|phrase)))(?: number| no| code)?"? {0,3}(?:[:=]|- |is )\s*\S/i;

@@ -17,7 +17,14 @@ import {
   shapeOfType,
   TEXT,
 } from "./field-shapes";
-import type { Choices, Column, DateOrder, Entry, Source } from "./import-model";
+import type {
+  Choices,
+  Column,
+  ColumnRole,
+  DateOrder,
+  Entry,
+  Source,
+} from "./import-model";
 import { labelWithin, setKind } from "./kinds";
 import { keyOf } from "./labels";
 import { addNotesOrFields, addPackedFields } from "./packed-fields";
@@ -28,6 +35,15 @@ import { orderOf } from "./typed-dates";
 /** How people stop a spreadsheet from dropping zeros: ="0123" or '0123. */
 const KEPT_AS_TEXT = /^(?:="(\d+)"|'(\+?\d+))$/;
 const TOTAL = /^(?:grand |sub ?)?totals?:?$/i;
+
+const UNIT = /^[([]?(?:[₦£$€%]?|ngn|gbp|usd|eur|kwh|dd.mm.y+|y+.mm.dd)[)\]]?$/i;
+
+/** The kind decides how other cells are read, and notes are checked against them. */
+const TURNS: Partial<Record<ColumnRole, number>> = {
+  kind: -1,
+  fields: 1,
+  notes: 2,
+};
 
 type CellReader = (entry: Entry, cell: string) => void;
 
@@ -44,25 +60,21 @@ export function tableSource(table: Table, choices: Choices): Source {
     const order = dates.order ?? choices.dateOrder ?? null;
     return { ...column, ...dates, read: cellReader(column, layout, order) };
   });
-  // The kind of item decides how the other cells are read.
-  const ordered = [
-    ...plans.filter(({ role }) => role === "kind"),
-    ...plans.filter(({ role }) => role !== "kind"),
-  ];
+  plans.sort(
+    (a, b) => (TURNS[a.role] ?? 0) - (TURNS[b.role] ?? 0) || a.index - b.index,
+  );
 
   function rowEntry(row: Row): Entry {
     const entry = newEntry(`Row ${row.number}`);
     entry.refusal = rowProblem(row, table);
     if (entry.refusal !== null) return entry;
-    for (const { index, read } of ordered) {
+    for (const { index, read } of plans) {
       const cell = row.cells[index];
       if (cell) read(entry, plainCell(cell, layout));
     }
     joinExpiry(entry);
     dropRepeatedLinks(entry);
-    if (layout === SPREADSHEET && row === rows.at(-1) && isTotal(entry)) {
-      entry.refusal = "It looks like a row of totals.";
-    }
+    if (layout === SPREADSHEET) entry.refusal ??= trimmingOf(entry, row, rows);
     return entry;
   }
 
@@ -82,10 +94,20 @@ export function tableSource(table: Table, choices: Choices): Source {
   };
 }
 
-function isTotal({ title, fields }: Entry): boolean {
-  return (
-    TOTAL.test(title) && fields.every(({ value }) => !/[a-z]/i.test(value))
-  );
+/** Rows that dress a sheet up, at its top or foot, and are not records. */
+function trimmingOf(
+  { title, fields }: Entry,
+  row: Row,
+  rows: readonly Row[],
+): string | null {
+  if (row === rows[0] && row.cells.every((cell) => UNIT.test(cell.trim()))) {
+    return "It looks like a row of units.";
+  }
+  const isTotal =
+    row === rows.at(-1) &&
+    TOTAL.test(title) &&
+    fields.every(({ value }) => !/[a-z]/i.test(value));
+  return isTotal ? "It looks like a row of totals." : null;
 }
 
 function plainCell(cell: string, layout: AppLayout): string {
