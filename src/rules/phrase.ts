@@ -18,6 +18,7 @@ const SUGGESTIONS_MAX = 4;
 const NUMBERS = /\d+/g;
 const WORDS = /[a-z]+/g;
 const NUMBERED_WORDS = /(\d+)[^a-z\d]*([a-z]+)/g;
+const NUMBERED_RUNS = /(?:\d+[^a-z\d]*[a-z]+[^a-z\d]*)+/g;
 
 export type PhraseFailure =
   | Failure<"word-count" | "bad-checksum">
@@ -87,21 +88,19 @@ function inNumberOrder(
 }
 
 /** Picks the list out of a whole page, whose warning may say "12 words". */
-function numberedAmongProse(plain: string): string[] | null {
+function numberedAmongProse(plain: string): string[] | undefined {
+  return (plain.match(NUMBERED_RUNS) ?? [])
+    .map(listIn)
+    .find((words) => words.length >= PHRASE_LENGTH);
+}
+
+/** The last word given a number wins, since a heading can run into the list. */
+function listIn(run: string): string[] {
   const byNumber = new Map<number, string>();
-  for (const [, digits, word = ""] of plain.matchAll(NUMBERED_WORDS)) {
-    const earlier = byNumber.get(Number(digits));
-    if (earlier === undefined || listedWord(word) !== undefined) {
+  for (const [, digits, word = ""] of run.matchAll(NUMBERED_WORDS)) {
+    if (!byNumber.has(Number(digits)) || listedWord(word) !== undefined) {
       byNumber.set(Number(digits), word);
     }
   }
-  const ordered: string[] = [];
-  for (
-    let word = byNumber.get(1);
-    word;
-    word = byNumber.get(ordered.length + 1)
-  ) {
-    ordered.push(word);
-  }
-  return ordered.length >= PHRASE_LENGTH ? ordered : null;
+  return inNumberOrder([...byNumber.values()], [...byNumber.keys()]) ?? [];
 }

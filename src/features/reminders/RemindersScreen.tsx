@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from "react";
+import { type ReactElement, type ReactNode, useMemo } from "react";
 import { Platform } from "react-native";
 
 import { AlertsOffNotice } from "../../parts/AlertsOffNotice";
@@ -51,7 +51,7 @@ function keyOf(line: Line): string {
   return typeof line === "string" ? line : line.reminder.id;
 }
 
-function renderLine({ item }: { item: Line }): ReactNode {
+function renderLine({ item }: { item: Line }): ReactElement {
   return typeof item === "string" ? (
     <Stack padY="sm">
       <Section label={item} />
