@@ -14,20 +14,27 @@ const STAGE_NAMES: Record<Progress["stage"], string> = {
 interface Props {
   /** Null until the job has counted its work. */
   progress: Progress | null;
+  /** In place of the stage's usual name. */
+  label?: string;
   onCancel: () => void;
 }
 
-export function JobProgress({ progress, onCancel }: Props): ReactNode {
+export function JobProgress({ progress, label, onCancel }: Props): ReactNode {
   return (
     <Stack>
       {progress ? (
         <ProgressBar
-          label={STAGE_NAMES[progress.stage]}
+          label={label ?? STAGE_NAMES[progress.stage]}
           done={progress.done}
           total={progress.total}
         />
       ) : (
-        <ProgressBar label="Starting" done={0} total={1} countText="" />
+        <ProgressBar
+          label={label ?? "Starting"}
+          done={0}
+          total={1}
+          countText=""
+        />
       )}
       <Button label="Cancel" onPress={onCancel} />
     </Stack>

@@ -18,6 +18,8 @@ export interface Session {
   readonly isCovered: Watchable<boolean>;
   /** The record of a tapped notification, held until it can be shown. */
   readonly tappedRecordId: Store<string | null>;
+  /** A toast from a screen that closes as the vault opens, such as Restore. */
+  readonly greeting: Store<string | null>;
   readonly copier: Copier;
   readonly subscription: Subscription;
   readonly everySecond: Metronome;
@@ -29,6 +31,7 @@ export function startSession(vault: Vault, ports: Ports): Session {
     ports,
     isCovered: startAutoLock(vault, ports),
     tappedRecordId: createStore<string | null>(null),
+    greeting: createStore<string | null>(null),
     copier: startCopier(ports),
     subscription: startSubscription(vault, ports),
     everySecond: createMetronome(ports.clock),

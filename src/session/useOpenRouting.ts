@@ -9,7 +9,7 @@ import { useCallback, useEffect, useRef, useState } from "react";
 
 import { useToast } from "../ui/useToast";
 import type { OpenVault } from "../vault/api";
-import { useOpenVault, useSession } from "./context";
+import { useOpenVault, useSession, useWatched } from "./context";
 import type { Routes } from "./route-types";
 import { useAccess } from "./useAccess";
 
@@ -37,6 +37,7 @@ export function useOpenRouting(): OpenRouting {
   const vault = useOpenVault();
   const isReadOnly = useAccess().kind === "read-only";
   const openTapped = useTappedRecord(navigation);
+  useGreeting();
 
   const [initialState] = useState(() => {
     const first = isReadOnly ? { name: "Paywall" } : draftEditor(vault);
@@ -57,6 +58,17 @@ export function useOpenRouting(): OpenRouting {
     onReady: openTapped,
     onStateChange: openTapped,
   };
+}
+
+function useGreeting(): void {
+  const { greeting } = useSession();
+  const text = useWatched(greeting);
+  const toast = useToast();
+  useEffect(() => {
+    if (text === null) return;
+    toast(text);
+    greeting.set(null);
+  }, [text, toast, greeting]);
 }
 
 function useTappedRecord(navigation: Navigation): () => void {
