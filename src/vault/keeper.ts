@@ -22,6 +22,7 @@ type Enter = (gate: Gate, key: Uint8Array) => Promise<boolean>;
 
 /** Moves the vault between its phases, and holds the key while it is open. */
 export interface Keeper {
+  readonly ports: VaultPorts;
   readonly state: Watchable<VaultState>;
   /** The one queue for everything that writes or uses the key. */
   readonly inTurn: Queue;
@@ -99,6 +100,7 @@ export function createKeeper(ports: VaultPorts): Keeper {
   }
 
   return {
+    ports,
     state,
     inTurn,
     adopt,
@@ -123,8 +125,8 @@ export function createKeeper(ports: VaultPorts): Keeper {
     },
 
     refreshLocked() {
-      if (currentGate && state.get().phase === "locked")
-        showLocked(currentGate);
+      const isLocked = state.get().phase === "locked";
+      if (isLocked && currentGate) showLocked(currentGate);
     },
 
     async show(finding) {

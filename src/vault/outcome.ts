@@ -1,3 +1,5 @@
+import { clean } from "@noble/hashes/utils.js";
+
 import { type Failure, fail } from "../ports/result";
 import { NoSpaceError } from "../ports/storage";
 
@@ -21,4 +23,14 @@ export function asCancelled(error: unknown): Failure<"cancelled"> {
  */
 export async function bestEffort(work: Promise<unknown>): Promise<void> {
   await work.catch(() => undefined);
+}
+
+export function wipedOnFailure(
+  key: Uint8Array,
+  work: Promise<void>,
+): Promise<void> {
+  return work.catch((error: unknown) => {
+    clean(key);
+    throw error;
+  });
 }

@@ -1,10 +1,8 @@
-import { clean } from "@noble/hashes/utils.js";
-
 import type { VaultPorts } from "../../ports/ports";
 import { DONE, fail, type Result, succeed } from "../../ports/result";
 import { createStore, type Store } from "../../rules/store";
 import type { Lockout, PinFailure } from "../api";
-import { bestEffort } from "../outcome";
+import { bestEffort, wipedOnFailure } from "../outcome";
 import type { Keyed } from "../storage/sealed-rows";
 import {
   isPinDue,
@@ -54,13 +52,8 @@ export function createGate(ports: VaultPorts, stored: Header): Gate {
     key: Uint8Array,
     next: Header,
   ): Promise<Result<Uint8Array, never>> {
-    try {
-      await save(next);
-      return succeed(key);
-    } catch (error) {
-      clean(key);
-      throw error;
-    }
+    await wipedOnFailure(key, save(next));
+    return succeed(key);
   }
 
   const gate: Gate = {

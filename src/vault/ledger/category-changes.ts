@@ -4,8 +4,9 @@ import type { Category } from "../../rules/model";
 import { fitsIn } from "../../rules/size-limit";
 import { compareText } from "../../rules/text";
 import { isoAt } from "../time";
+import type { Entry } from "./entry";
 import type { Categories, Change, Ledger } from "./ledger";
-import { allEntries, byRecordId, type Entry } from "./pages";
+import { allEntries, byRecordId } from "./pages";
 
 /** All categories share the index's row. */
 const CATEGORIES_MAX_BYTES = 512 * 1024;

@@ -3,8 +3,9 @@ import type { ImportBatch } from "../api";
 import type { Counter } from "../archive/counter";
 import { inBatches } from "../storage/rows";
 import { withCategories } from "./category-changes";
+import type { Entry } from "./entry";
 import type { Change, Ledger } from "./ledger";
-import { allEntries, byRecordId, type Entry, removalOf } from "./pages";
+import { allEntries, byRecordId, removalOf } from "./pages";
 import { storable } from "./record-changes";
 
 const RECORDS_PER_COUNT = 500;

@@ -2,7 +2,8 @@ import type { VaultRecord } from "../../rules/model";
 import { compareByTitle, sortByTitle } from "../../rules/record";
 import { compareText } from "../../rules/text";
 import type { BinnedRecord } from "../api";
-import type { Entry, Page } from "./pages";
+import type { Entry } from "./entry";
+import type { Page } from "./pages";
 
 /** The pages' records, in the order in which screens show them. */
 export interface Listing {

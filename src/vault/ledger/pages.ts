@@ -1,18 +1,10 @@
-import type { VaultRecord } from "../../rules/model";
 import { BATCH_ROWS } from "../storage/rows";
+import { type Entry, packEntry } from "./entry";
 
 const PAGE_CHARS = 64 * 1024;
 
 /** The slack lets records in a full page grow without shedding tiny pages. */
 const SPLIT_CHARS = 96 * 1024;
-
-export interface Entry {
-  readonly record: VaultRecord;
-  /** How many earlier versions there have ever been. The last ten are kept. */
-  readonly versions: number;
-  /** Set while the record is in the bin. */
-  readonly deletedAt: string | null;
-}
 
 export interface PageRef {
   readonly name: string;
@@ -134,7 +126,7 @@ function totalChars(entries: readonly Entry[]): number {
 const measured = new WeakMap<Entry, number>();
 
 function charsOf(entry: Entry): number {
-  const chars = measured.get(entry) ?? JSON.stringify(entry).length;
+  const chars = measured.get(entry) ?? JSON.stringify(packEntry(entry)).length;
   measured.set(entry, chars);
   return chars;
 }

@@ -1,16 +1,9 @@
-import type { OutgoingFile } from "../../ports/documents";
 import { DONE, fail, type Result, succeed } from "../../ports/result";
-import type { ByteSource } from "../../ports/storage";
-import type { Phrase } from "../../rules/model";
-import type { BackupFailure, BackupSummary, Job, OpenVault } from "../api";
-import { readArchive } from "../archive/read";
-import { writeArchive } from "../archive/write";
+import type { OpenVault } from "../api";
 import { afterBackup, type WrittenBackup } from "../ledger/backup-health";
 import { isWhole } from "../ledger/ledger";
-import { contentsOf, phraseOf } from "../recovery/archiving";
+import { writeBackup } from "../recovery/backup";
 import { repair } from "../recovery/repair";
-import { readAttachmentFile } from "../storage/attachments";
-import { closing } from "../storage/files";
 import { readPages } from "../storage/ledger-store";
 import { command, commit, type Unlocked, untilLocked } from "./unlocked";
 import { tidyUp } from "./upkeep";
@@ -19,17 +12,18 @@ type BackupCommands = Pick<
   OpenVault,
   "writeBackup" | "markBackedUp" | "repair"
 >;
-type Summarised = Promise<Result<BackupSummary, BackupFailure>>;
 
 export function backupCommands(open: Unlocked): BackupCommands {
   const { store } = open;
   let written: WrittenBackup | null = null;
 
   return {
-    writeBackup: (file, job) =>
+    writeBackup: (file, given) =>
       command(open, async () => {
-        const covers = store.get().facts.backup.changesSince;
-        const summary = await writeBackup(open, file, untilLocked(open, job));
+        const ledger = store.get();
+        const covers = ledger.facts.backup.changesSince;
+        const job = untilLocked(open, given);
+        const summary = await writeBackup(open.vault, ledger, file, job);
         written = summary.ok ? { madeAt: summary.value.madeAt, covers } : null;
         return summary;
       }),
@@ -46,37 +40,6 @@ export function backupCommands(open: Unlocked): BackupCommands {
 
     repair: () => command(open, () => repairPages(open)),
   };
-}
-
-export async function checkBackup(
-  file: ByteSource,
-  phrase: Phrase,
-  job: Job,
-): Summarised {
-  const archive = await readArchive(file, { phrase, job });
-  return archive.ok ? succeed(archive.value.summary) : archive;
-}
-
-async function writeBackup(
-  { vault, store }: Unlocked,
-  file: Pick<OutgoingFile, "sink" | "open">,
-  job: Job,
-): Summarised {
-  const ledger = store.get();
-  const phrase = phraseOf(ledger);
-  const written = await closing(file.sink, async (sink) =>
-    writeArchive(sink, {
-      phrase,
-      job,
-      contents: await contentsOf(vault, ledger),
-      bytes: vault.ports.bytes,
-      readAttachment: (attachment) => readAttachmentFile(vault, attachment),
-    }),
-  );
-  if (!written.ok) return written;
-  return closing(await file.open(), (source) =>
-    checkBackup(source, phrase, job),
-  );
 }
 
 async function repairPages(

@@ -112,12 +112,9 @@ function applyImport(
   const total = batch.records.length;
   const count = createCounter(job, "writing", total);
   function onStaged(share: number): void {
+    const done = Math.floor(share * total);
+    job.onProgress({ stage: "writing", done, total });
     if (job.signal.aborted) throw new CancelledError();
-    job.onProgress({
-      stage: "writing",
-      done: Math.floor(share * total),
-      total,
-    });
   }
   return apply(open, (ledger) => importRecords(ledger, batch, count), {
     onStaged,

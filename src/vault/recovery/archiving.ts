@@ -3,8 +3,9 @@ import { hexToBytes } from "@noble/hashes/utils.js";
 import type { Category, Phrase } from "../../rules/model";
 import { phraseFromEntropy } from "../../rules/phrase";
 import type { ArchiveContents } from "../archive/contents";
+import type { Entry } from "../ledger/entry";
 import type { KeptVersion, Ledger } from "../ledger/ledger";
-import { allEntries, type Entry } from "../ledger/pages";
+import { allEntries } from "../ledger/pages";
 import { readHistories } from "../storage/history";
 import { VERSIONS_KEPT } from "../storage/layout";
 import type { Keyed } from "../storage/sealed-rows";
@@ -52,7 +53,7 @@ export function withoutRecords(
   };
 }
 
-interface Unpacked {
+interface ArchivedEntries {
   readonly entries: Entry[];
   readonly versions: KeptVersion[];
   /** The deleted categories of records in the bin. */
@@ -60,12 +61,12 @@ interface Unpacked {
 }
 
 /** An archive's records in the shape in which the vault stores them. */
-export function unpack({
+export function entriesOf({
   records,
   bin,
   histories,
   categories,
-}: ArchiveContents): Unpacked {
+}: ArchiveContents): ArchivedEntries {
   const counts = new Map<string, number>();
   const versions = histories.flatMap(({ recordId, versions: newestFirst }) => {
     const kept = newestFirst.slice(0, VERSIONS_KEPT).reverse();

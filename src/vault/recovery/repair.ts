@@ -1,8 +1,8 @@
 import type { ArchiveContents } from "../archive/contents";
-import { hasCategory, rehome } from "../ledger/category-changes";
+import { rehome } from "../ledger/category-changes";
 import type { Change, Ledger } from "../ledger/ledger";
 import { allEntries, byRecordId, type Page } from "../ledger/pages";
-import { unpack, withoutRecords } from "./archiving";
+import { entriesOf, withoutRecords } from "./archiving";
 
 interface Sources {
   /** Damaged pages that opened on a second try. They outrank the copy. */
@@ -24,7 +24,7 @@ export function repair(
   if (!copy) return { ...rehome(facts, found, now), damaged: [] };
 
   for (const entry of found) held.set(entry.record.id, entry);
-  const { entries, versions } = unpack(withoutRecords(copy, held));
+  const { entries, versions } = entriesOf(withoutRecords(copy, held));
   return {
     ...rehome(facts, found.concat(entries), now),
     versions,
@@ -40,12 +40,13 @@ export function reconcile(
   { facts, pages }: Ledger,
   now: number,
 ): Change | null {
+  const categories = new Set(facts.categories.map(({ id }) => id));
   const seen = new Set<string>();
   const unsettled = allEntries(pages).filter(({ record, deletedAt }) => {
     const isRepeat = seen.has(record.id);
     seen.add(record.id);
     return (
-      isRepeat || (deletedAt === null && !hasCategory(facts, record.categoryId))
+      isRepeat || (deletedAt === null && !categories.has(record.categoryId))
     );
   });
   return unsettled.length > 0 ? rehome(facts, unsettled, now) : null;

@@ -4,6 +4,7 @@ import type { VaultPorts } from "../../ports/ports";
 import { type Result, succeed } from "../../ports/result";
 import type { ByteSource } from "../../ports/storage";
 import { readHeader } from "../access/header";
+import { clearKeyStore } from "../access/wraps";
 import type {
   BackupFailure,
   BackupHealth,
@@ -13,10 +14,11 @@ import type {
 } from "../api";
 import type { ArchiveContents } from "../archive/contents";
 import { readArchive } from "../archive/read";
+import { beginErasing, finishErasing } from "../erasing";
 import { establish, type Established, newKeyed } from "../establish";
 import { NEVER_BACKED_UP } from "../ledger/backup-health";
+import type { Entry } from "../ledger/entry";
 import type { Change } from "../ledger/ledger";
-import type { Entry } from "../ledger/pages";
 import { byRecordId } from "../ledger/pages";
 import {
   asCancelled,
@@ -27,12 +29,11 @@ import {
 import { writeAttachmentFile } from "../storage/attachments";
 import { removeFiles } from "../storage/files";
 import { newAttachmentName } from "../storage/layout";
-import { removeRowsWhere } from "../storage/rows";
 import type { Keyed } from "../storage/sealed-rows";
-import { beginErasing, finishErasing, survey } from "../survey";
-import { unpack } from "./archiving";
+import { survey } from "../survey";
+import { entriesOf } from "./archiving";
 
-interface Request {
+export interface RestoreRequest {
   readonly file: ByteSource;
   readonly credentials: Credentials;
   readonly job: Job;
@@ -50,7 +51,10 @@ type Restored = Promise<
 >;
 
 /** Leaves what the phone held as it was, until one commit replaces it. */
-export async function restore(ports: VaultPorts, request: Request): Restored {
+export async function restore(
+  ports: VaultPorts,
+  request: RestoreRequest,
+): Restored {
   const staging: Staging = { vault: newKeyed(ports), files: new Map() };
   const restored = await stage(staging, request)
     .catch(asCancelled)
@@ -61,7 +65,7 @@ export async function restore(ports: VaultPorts, request: Request): Restored {
 
 async function stage(
   staging: Staging,
-  { file, credentials, job }: Request,
+  { file, credentials, job }: RestoreRequest,
 ): Restored {
   const { vault, files } = staging;
   const { ports } = vault;
@@ -79,25 +83,27 @@ async function stage(
   if (!archive.ok) return archive;
   const { contents, summary } = archive.value;
 
-  // A safety copy's attachments are still on the phone, under its old key.
-  if (contents.dataKey !== null)
+  if (contents.dataKey !== null) {
+    // A safety copy's attachments are still on the phone, under its old key.
     vault.key.set(ports.bytes.fromBase64(contents.dataKey));
-  const trialStart =
-    found.kind === "vault" &&
-    Date.parse(found.header.trialStart) < Date.parse(contents.trialStart)
-      ? found.header.trialStart
-      : contents.trialStart;
-
+  }
+  const replaced = found.kind === "vault" ? found.header : null;
+  const trialStart = earlier(contents.trialStart, replaced?.trialStart);
   const change = changeOf({ ...contents, trialStart }, staging);
   const established = await establish(vault, credentials, change, () => {
     if (job.signal.aborted) throw new CancelledError();
   });
+  if (replaced) await bestEffort(clearKeyStore(ports, replaced));
   return succeed({ ...established, summary });
+}
+
+function earlier(instant: string, other = instant): string {
+  return Date.parse(other) < Date.parse(instant) ? other : instant;
 }
 
 function changeOf(contents: ArchiveContents, staging: Staging): Change {
   const { trialStart, entitlement, autoLockSec, categories } = contents;
-  const { entries, versions, retiredCategories } = unpack(contents);
+  const { entries, versions, retiredCategories } = entriesOf(contents);
   const filed =
     contents.dataKey === null
       ? entries.map((entry) => refiled(entry, staging))
@@ -142,6 +148,5 @@ async function abandon({ vault, files }: Staging): Promise<void> {
   // The store may have committed and then thrown.
   if (stored.kind === "vault" && stored.header.id === id) return;
   await removeFiles(ports.files, files.values());
-  await removeRowsWhere(ports.rows, (row) => row.startsWith(id));
   await finishErasing(ports);
 }

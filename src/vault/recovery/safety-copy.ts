@@ -27,8 +27,8 @@ export interface SafetyCopy {
   read(): Promise<ArchiveContents | null>;
   /**
    * Commits a change that removes records for good. They leave the copy
-   * first, so at no moment could a repair bring back what the vault has lost
-   * on purpose.
+   * first, so at no moment could a repair bring back what was deleted on
+   * purpose.
    */
   commitRemoval(change: Change, options?: CommitOptions): Promise<void>;
   /** Catches up one last time. */
@@ -69,11 +69,8 @@ export function startSafetyCopy(vault: Keyed, store: LedgerStore): SafetyCopy {
   async function catchUp(): Promise<void> {
     const ledger = store.get();
     if (!isWhole(ledger)) return;
-    if (findSafetyFile(await files.list())?.revision === ledger.revision)
-      return;
-    // A vault that has been erased must not leave a new copy.
-    const stored = await readHeader(vault.ports.rows);
-    if (stored.kind === "tombstone") return;
+    const copy = findSafetyFile(await files.list());
+    if (copy?.revision === ledger.revision || (await hasEnded(vault))) return;
     await write(await contentsOf(vault, ledger), ledger.revision);
   }
 
@@ -115,4 +112,12 @@ export function startSafetyCopy(vault: Keyed, store: LedgerStore): SafetyCopy {
       return bestEffort(pacer.hurry(inTurn(catchUp)));
     },
   };
+}
+
+/** A vault that has been erased or replaced must not leave a new copy. */
+async function hasEnded({ ports, id }: Keyed): Promise<boolean> {
+  const stored = await readHeader(ports.rows);
+  return stored.kind === "vault"
+    ? stored.header.id !== id
+    : stored.kind === "tombstone";
 }

@@ -1,6 +1,6 @@
 import type { RecordVersion } from "../../rules/model";
 import type { ArchivedHistory } from "../archive/contents";
-import type { Entry } from "../ledger/pages";
+import type { Entry } from "../ledger/entry";
 import { type Slot, VERSIONS_KEPT, versionSlot } from "./layout";
 import { type Keyed, readSlots } from "./sealed-rows";
 

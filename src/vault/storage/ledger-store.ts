@@ -1,4 +1,5 @@
 import { createStore, type Watchable } from "../../rules/store";
+import { packEntry, type PackedEntry, unpackEntry } from "../ledger/entry";
 import {
   applyChange,
   type Change,
@@ -9,12 +10,19 @@ import { listPages } from "../ledger/listing";
 import {
   allEntries,
   byRecordId,
-  type Entry,
   type Page,
   type PageRef,
 } from "../ledger/pages";
+import { bestEffort } from "../outcome";
 import { indexSlot, newRevision, pageSlot, versionSlot } from "./layout";
-import { BATCH_ROWS, commitRows, inBatches, readRow, type Rows } from "./rows";
+import {
+  BATCH_ROWS,
+  commitRows,
+  inBatches,
+  readRow,
+  removeRows,
+  type Rows,
+} from "./rows";
 import {
   type Filled,
   type Keyed,
@@ -65,10 +73,10 @@ export async function readPages(
   refs: readonly PageRef[],
 ): Promise<Pick<Ledger, "pages" | "damaged">> {
   const slots = refs.map((ref) => pageSlot(vault.id, ref));
-  const opened = await salvageSlots<Entry[]>(vault, slots);
+  const opened = await salvageSlots<PackedEntry[]>(vault, slots);
   return {
     pages: refs.flatMap((ref, position) => {
-      const entries = opened[position];
+      const entries = opened[position]?.map(unpackEntry);
       return entries ? { ...ref, entries: byRecordId(entries) } : [];
     }),
     damaged: refs.filter((_, position) => !opened[position]),
@@ -91,6 +99,13 @@ export function createLedgerStore(
     }
   }
 
+  /** Gives the room back at once, since it may be all that the phone had. */
+  async function unstage(staged: readonly Filled[]): Promise<void> {
+    await assertCurrent();
+    const keys = staged.map(({ slot }) => slot.key);
+    await removeRows(rows, keys);
+  }
+
   async function write(
     change: Change,
     revision: string,
@@ -100,15 +115,15 @@ export function createLedgerStore(
     const next = applyChange(get(), change, revision);
     await prepare?.(next);
     const { ahead, together } = planWrite(vault.id, get(), next, change);
-    const batches = inBatches(ahead);
-    for (const [position, batch] of batches.entries()) {
-      onStaged?.(position / batches.length);
-      await rows.setMany(await sealRows(vault, batch));
+    try {
+      await stage(vault, ahead, onStaged);
+      const sealed = await sealRows(vault, together);
+      await commitRows(rows, { ...sealed, ...alongside }, indexKey);
+      indexText = sealed[indexKey] ?? null;
+    } catch (error) {
+      await bestEffort(unstage(ahead));
+      throw error;
     }
-    const sealed = await sealRows(vault, together);
-    onStaged?.(1);
-    await commitRows(rows, { ...sealed, ...alongside }, indexKey);
-    indexText = sealed[indexKey] ?? null;
     set(next);
   }
 
@@ -149,8 +164,21 @@ function planWrite(
     : { ahead: [], together: replaced.concat(added) };
 }
 
+async function stage(
+  vault: Keyed,
+  ahead: readonly Filled[],
+  onStaged: CommitOptions["onStaged"],
+): Promise<void> {
+  const batches = inBatches(ahead);
+  for (const [position, batch] of batches.entries()) {
+    onStaged?.(position / batches.length);
+    await vault.ports.rows.setMany(await sealRows(vault, batch));
+  }
+  onStaged?.(1);
+}
+
 function pageRow(id: string, page: Page): Filled {
-  return { slot: pageSlot(id, page), value: allEntries([page]) };
+  return { slot: pageSlot(id, page), value: allEntries([page]).map(packEntry) };
 }
 
 function indexOf(ledger: Ledger): Index {
