@@ -82,7 +82,8 @@ function linkEntry({ place, text }: Line): Entry {
   if (!CODE_LINK.test(text)) {
     return refusedEntry(place, "This line is not an otpauth link.");
   }
-  const entry = codeEntry(place, otpNamesOf(text), text);
+  const { issuer, account } = otpNamesOf(text);
+  const entry = codeEntry(place, { issuer, name: account }, text);
   const display = new URLSearchParams(text).get("codeDisplay");
   if (display) addEnteDetails(entry, display);
   return entry;

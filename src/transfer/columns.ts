@@ -9,7 +9,7 @@ import { shapeOfLabel } from "./field-shapes";
 import type { Column, ColumnRole } from "./import-model";
 import { keyOf, labelOf } from "./labels";
 import { isCardNumber, mentionsSecret } from "./secret-signs";
-import { MOST_COLUMNS, type Table } from "./table";
+import { MOST_COLUMNS, rowProblem, type Table } from "./table";
 import { readDay } from "./typed-dates";
 
 const VALUES_TO_JUDGE = 30;
@@ -47,13 +47,12 @@ export function guessColumns(table: Table, layout: AppLayout): Column[] {
   });
 }
 
-function sampleColumns(
-  { headings, body }: Table,
-  { headingTail }: AppLayout,
-): Sampled[] {
+function sampleColumns(table: Table, { headingTail }: AppLayout): Sampled[] {
+  const { headings, body } = table;
   const samples = Array.from({ length: MOST_COLUMNS }, (): string[] => []);
   const width = Math.min(headings?.length ?? MOST_COLUMNS, MOST_COLUMNS);
-  for (const { cells } of body) {
+  const sound = body.filter((row) => rowProblem(row, table) === null);
+  for (const { cells } of sound) {
     for (let index = Math.min(cells.length, width) - 1; index >= 0; index--) {
       const values = samples[index];
       const cell = cells[index];
