@@ -67,7 +67,7 @@ test(
     const phone = await quit(original);
     const rows = [...phone.rows];
 
-    // A history has no second copy until a restore, so it may be refused.
+    // Repair is for pages, so a damaged history stays refused.
     const orRefused = (held: (typeof sound.records)[number]): object => ({
       ...held,
       history: expect.toBeOneOf([held.history, fail("damaged")]),
