@@ -53,7 +53,7 @@ function fromOriginal(original: File, asset: PickedAsset): PickedFile {
 
 function fromJpeg(jpeg: Uint8Array, name: string): PickedFile {
   return {
-    name: `${name.replace(/\.\w+$/, "")}.jpg`,
+    name,
     size: jpeg.length,
     bytes: async () => jpeg,
     open: async () => ({

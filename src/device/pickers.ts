@@ -35,9 +35,11 @@ const JPEG_OR_PNG = /\.(jpe?g|png)$/i;
 function photoOf({ assets }: ImagePickerResult): Choice {
   const photo = assets?.[0];
   if (!photo) return fail("cancelled");
+  const name = photo.fileName ?? "Photo";
   return succeed({
     uri: photo.uri,
-    name: photo.fileName ?? "Photo.jpg",
+    // A photo that was converted keeps the name of its source.
+    name: JPEG_OR_PNG.test(name) ? name : name.replace(/(\.\w+)?$/, ".jpg"),
     size: photo.fileSize,
     file: photo.file,
     jpegBase64: JPEG_OR_PNG.test(photo.uri) ? null : photo.base64,

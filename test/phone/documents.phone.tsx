@@ -45,7 +45,7 @@ describe("pickers", () => {
   it("gives a HEIC photo as a JPEG and leaves no copy", async () => {
     const photo = valueOf(await pickers.pickPhoto());
     expect(await photo.bytes()).toEqual(JPEG);
-    expect(photo.size).toBe(JPEG.length);
+    expect(photo).toMatchObject({ name: "IMG_0042.jpg", size: JPEG.length });
     await photo.discard();
     expect(storedPaths()).toEqual([]);
   });

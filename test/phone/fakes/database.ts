@@ -6,6 +6,7 @@ const CURSOR_WINDOW_BYTES = 2 * 1024 * 1024;
 export const database = perTest(() => ({
   rows: new Map<string, string>(),
   isFull: false,
+  opens: true,
 }));
 
 function sqliteError(message: string): Error {
@@ -15,7 +16,8 @@ function sqliteError(message: string): Error {
   });
 }
 
-function bind(values: readonly unknown[]): void {
+function prepare(values: readonly unknown[]): void {
+  if (!database.opens) throw sqliteError("unable to open database file");
   if (values.length > SQL_VARIABLES_MAX) {
     throw sqliteError("too many SQL variables");
   }
@@ -23,9 +25,12 @@ function bind(values: readonly unknown[]): void {
 
 /** Calls run side by side, and a write takes longer than a removal. */
 export const RNAsyncStorage = {
-  getKeys: async () => [...database.rows.keys()],
+  async getKeys() {
+    prepare([]);
+    return [...database.rows.keys()];
+  },
   async getValues(_name: string, keys: string[]) {
-    bind(keys);
+    prepare(keys);
     return keys.map((key) => {
       const value = database.rows.get(key) ?? null;
       if (IS_ANDROID && value && value.length > CURSOR_WINDOW_BYTES) {
@@ -35,7 +40,7 @@ export const RNAsyncStorage = {
     });
   },
   async setValues(_name: string, entries: { key: string; value: string }[]) {
-    bind(entries);
+    prepare(entries);
     await settle();
     if (database.isFull) {
       throw sqliteError(
@@ -47,7 +52,7 @@ export const RNAsyncStorage = {
     for (const { key, value } of entries) database.rows.set(key, value);
   },
   async removeValues(_name: string, keys: string[]) {
-    bind(keys);
+    prepare(keys);
     for (const key of keys) database.rows.delete(key);
   },
 };

@@ -11,6 +11,7 @@ import { ExpoCrypto, NitroModules, QuickBase64 } from "./crypto";
 import { RNAsyncStorage } from "./database";
 import { FileSystem } from "./disk";
 import { ExpoSecureStore } from "./keychain";
+import { installLayout } from "./layout";
 import {
   cameraPermission,
   ExpoDocumentPicker,
@@ -71,6 +72,7 @@ Object.assign(NativeModules, {
 jest.doMock("react-native-nitro-modules", () => ({ NitroModules }));
 
 installAppState();
+installLayout();
 
 // Node has these and Hermes does not.
 Reflect.deleteProperty(globalThis, "crypto");
