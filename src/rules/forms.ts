@@ -62,10 +62,10 @@ const { banking, ids, electricity, entertainment, insurance, vehicles } =
 export const CARD_FIELDS = {
   number: fieldOf("cardNumber")("Card number"),
   expiry: text("Expiry", { example: MONTH_AND_YEAR }),
-  network: text("Network", {
-    choices: ["Visa", "Mastercard", "Verve", "Amex"],
-  }),
 };
+
+/** Only a scan adds it: under a typed number, the network is just shown. */
+export const CARD_NETWORK = text("Network");
 
 export const PASSPORT_FIELDS = {
   documentNumber: text("Passport number"),
@@ -80,6 +80,17 @@ export const PASSPORT_FIELDS = {
 
 /** Forms share labels wherever they can, since a value follows its label. */
 const FORMS: readonly Form[] = [
+  {
+    id: "card",
+    categoryId: banking,
+    name: "Card",
+    fields: [
+      ...Object.values(CARD_FIELDS),
+      fieldOf("cvv")("CVV"),
+      text("Name on card"),
+      secret("Card PIN"),
+    ],
+  },
   {
     id: "ng-account",
     categoryId: banking,
@@ -102,17 +113,6 @@ const FORMS: readonly Form[] = [
       number("Account number"),
       text("IBAN"),
       text("BIC"),
-    ],
-  },
-  {
-    id: "card",
-    categoryId: banking,
-    name: "Card",
-    fields: [
-      ...Object.values(CARD_FIELDS),
-      fieldOf("cvv")("CVV"),
-      text("Name on card"),
-      secret("Card PIN"),
     ],
   },
   {

@@ -9,6 +9,8 @@ import { ChipRow } from "../../ui/ChipRow";
 import { SelectField } from "../../ui/SelectField";
 import { useEdited, useEditor } from "./editor-context";
 
+/** More than this, and a chip would be wholly out of sight. */
+const MOST_IN_ONE_ROW = 3;
 const OWN_TEMPLATE = { id: null, name: "General" };
 
 export function CategoryAndForm(): ReactNode {
@@ -37,7 +39,7 @@ export function CategoryAndForm(): ReactNode {
         onChange={move}
       />
       {forms.length > 0 && (
-        <ChipRow label="Form" wrap>
+        <ChipRow label="Form" wrap={forms.length > MOST_IN_ONE_ROW}>
           {[OWN_TEMPLATE, ...forms].map((form) => (
             <Chip
               key={form.name}

@@ -66,8 +66,8 @@ export function Extras({ onScan, beforePicking }: ExtrasProps): ReactNode {
           {!showsOwner && (
             <Row
               icon="person"
-              title="Add owner"
-              value="Belongs to"
+              title="Belongs to"
+              value="Add a name"
               onPress={() => setShowsOwner(true)}
             />
           )}

@@ -34,6 +34,8 @@ const KEYBOARDS: Record<FieldType, KeyboardTypeOptions> = {
   cvv: "number-pad",
 };
 
+const IN_CAPITALS = /\b(?:number|reference|iban|bic|mpan|vin)$/i;
+
 function keyboardFor({ type, label, value }: EditorField): KeyboardTypeOptions {
   const isPin =
     type === "secret" && /\bpin\b/i.test(label) && !/\D/.test(value);
@@ -74,6 +76,7 @@ export function FieldInput({
         {...common}
         secret={isSecret && !field.isExposed}
         sensitive={isSecret}
+        capitals={field.type === "text" && IN_CAPITALS.test(field.label)}
         multiline={field.value.includes("\n")}
         keyboardType={isMonthAndYear ? "number-pad" : keyboardFor(field)}
         placeholder={definition?.required ? "Required" : definition?.example}

@@ -67,6 +67,7 @@ export function FieldMenu({
   const { dispatch } = useEditor();
   const { bytes } = usePorts();
   const fields = useEdited(({ record }) => record.fields);
+  const index = fields.findIndex((field) => field.key === key);
   return (
     <OptionSheet
       visible
@@ -83,14 +84,14 @@ export function FieldMenu({
         {
           icon: "arrow-up",
           label: "Move up",
-          disabled: fields[0]?.key === key,
-          onPress: () => dispatch({ kind: "move-field", key, by: -1 }),
+          disabled: index === 0,
+          onPress: () => dispatch({ kind: "move-field", index, by: -1 }),
         },
         {
           icon: "arrow-down",
           label: "Move down",
-          disabled: fields.at(-1)?.key === key,
-          onPress: () => dispatch({ kind: "move-field", key, by: 1 }),
+          disabled: index === fields.length - 1,
+          onPress: () => dispatch({ kind: "move-field", index, by: 1 }),
         },
         {
           icon: "trash",

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import type { Link } from "../../rules/model";
 import { useNewId } from "../../session/context";
+import { Field } from "../../ui/Field";
 import { Row } from "../../ui/Row";
 import { TextField } from "../../ui/TextField";
 import { useEdited, useEditor, useProblem } from "./editor-context";
@@ -30,28 +31,35 @@ function LinkCard({ link, name }: { link: Link; name: string }): ReactNode {
       place={`link:${id}`}
       onRemove={() => dispatch({ kind: "remove", from: "links", id })}
     >
-      <TextField
-        label={`${name} address`}
-        keyboardType="url"
-        placeholder="example.com"
-        autoFocus={link.url === ""}
-        value={link.url}
-        error={isTyping ? null : problem}
-        onChangeText={(url) => {
-          onType();
-          change({ url });
-        }}
-        onBlur={() => {
-          onBlur();
-          change({ url: completedUrl(link.url) });
-        }}
-      />
-      <TextField
-        label={`${name} label`}
-        placeholder="Optional"
-        value={link.label}
-        onChangeText={(label) => change({ label })}
-      />
+      <Field label="Web address">
+        <TextField
+          hideLabel
+          label={`${name} address`}
+          keyboardType="url"
+          placeholder="example.com"
+          autoFocus={link.url === ""}
+          value={link.url}
+          error={isTyping ? null : problem}
+          onChangeText={(url) => {
+            onType();
+            change({ url });
+          }}
+          onBlur={() => {
+            onBlur();
+            const url = completedUrl(link.url);
+            if (url !== link.url) change({ url });
+          }}
+        />
+      </Field>
+      <Field label="Label">
+        <TextField
+          hideLabel
+          label={`${name} label`}
+          placeholder="Optional"
+          value={link.label}
+          onChangeText={(label) => change({ label })}
+        />
+      </Field>
     </RemovableCard>
   );
 }

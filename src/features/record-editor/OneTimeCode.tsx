@@ -26,7 +26,7 @@ export function OneTimeCode({ onScan }: { onScan: () => void }): ReactNode {
   const digits = useEdited(({ record }) => record.otpDigits);
   const period = useEdited(({ record }) => record.otpPeriod);
   const problem = useProblem("otp");
-  const isEmpty = typed.trim() === "";
+  const isValid = typed.trim() !== "" && problem === null;
 
   function scan(): void {
     // The form comes back at this place, however the scan ends.
@@ -52,8 +52,10 @@ export function OneTimeCode({ onScan }: { onScan: () => void }): ReactNode {
           dispatch({ kind: "set-otp-key", text });
         }}
       />
-      {isEmpty && <Button icon="qr-code" label="Scan QR code" onPress={scan} />}
-      {!isEmpty && !isOtpUri(typed) && (
+      {!isValid && (
+        <Button icon="qr-code" label="Scan QR code" onPress={scan} />
+      )}
+      {isValid && !isOtpUri(typed) && (
         <>
           <Segmented
             label="Code length"
@@ -74,7 +76,7 @@ export function OneTimeCode({ onScan }: { onScan: () => void }): ReactNode {
         </>
       )}
       {/* A service asks for a first code before it turns the key on. */}
-      {!isEmpty && problem === null && (
+      {isValid && (
         <Group>
           <CodeRow record={resultOf(get())} />
         </Group>

@@ -1,6 +1,6 @@
 import { type ReactNode, useMemo } from "react";
 
-import { compareText } from "../../rules/text";
+import { ownersOf } from "../../rules/owners";
 import { useSelected } from "../../session/context";
 import { Stack } from "../../ui/Stack";
 import { TextField } from "../../ui/TextField";
@@ -11,13 +11,7 @@ export function OwnerField(): ReactNode {
   const { dispatch } = useEditor();
   const value = useEdited(({ record }) => record.owner);
   const records = useSelected((snapshot) => snapshot.records);
-  const names = useMemo(
-    () =>
-      [...new Set(records.map(({ owner }) => owner))]
-        .filter(Boolean)
-        .sort(compareText),
-    [records],
-  );
+  const names = useMemo(() => ownersOf(records), [records]);
   const setOwner = (owner: string): void =>
     dispatch({ kind: "set", details: { owner } });
   return (

@@ -6,7 +6,7 @@ import type { Reminder } from "../../rules/model";
 import { REMINDERS_MAX } from "../../rules/record";
 import { withRenewalReminders } from "../../rules/renewal";
 import { useNewId, usePorts } from "../../session/context";
-import { ErrorText } from "../../ui/ErrorText";
+import { Field } from "../../ui/Field";
 import { Grid } from "../../ui/Grid";
 import { Row } from "../../ui/Row";
 import { Segmented } from "../../ui/Segmented";
@@ -68,27 +68,34 @@ function ReminderCard({
       place={`reminder:${id}`}
       onRemove={() => dispatch({ kind: "remove", from: "reminders", id })}
     >
-      <TextField
-        label={`${name} title`}
-        hint="The alert shows only this title."
-        value={reminder.title}
-        onChangeText={(title) => change({ title })}
-      />
-      <Grid>
-        <DateField
-          label={`${name} date`}
-          mode="date"
-          value={dayOf(fireAt)}
-          onChange={(day) => change({ fireAt: `${day}T${timeOf(fireAt)}` })}
+      <Field label="Title">
+        <TextField
+          hideLabel
+          label={`${name} title`}
+          placeholder="Reminder"
+          hint="The alert shows only this title."
+          value={reminder.title}
+          onChangeText={(title) => change({ title })}
         />
-        <DateField
-          label={`${name} time`}
-          mode="time"
-          value={timeOf(fireAt)}
-          onChange={(time) => change({ fireAt: `${dayOf(fireAt)}T${time}` })}
-        />
-      </Grid>
-      <ErrorText text={problem} />
+      </Field>
+      <Field label="When" error={problem}>
+        <Grid>
+          <DateField
+            hideLabel
+            label={`${name} date`}
+            mode="date"
+            value={dayOf(fireAt)}
+            onChange={(day) => change({ fireAt: `${day}T${timeOf(fireAt)}` })}
+          />
+          <DateField
+            hideLabel
+            label={`${name} time`}
+            mode="time"
+            value={timeOf(fireAt)}
+            onChange={(time) => change({ fireAt: `${dayOf(fireAt)}T${time}` })}
+          />
+        </Grid>
+      </Field>
       <Segmented
         label="Repeat"
         value={reminder.repeat}
@@ -104,7 +111,7 @@ interface AddProps {
 }
 
 export function AddReminderRow({ onAdded }: AddProps): ReactNode {
-  const { get, dispatch } = useEditor();
+  const { dispatch } = useEditor();
   const { clock } = usePorts();
   const newId = useNewId();
   const [reminders, setReminders] = useReminders();
@@ -112,10 +119,7 @@ export function AddReminderRow({ onAdded }: AddProps): ReactNode {
   function add(): Promise<void> {
     const id = newId();
     const fireAt = `${shiftDay(today(clock.now()), 1, "day")}T09:00`;
-    setReminders([
-      ...reminders,
-      { id, title: get().record.title, fireAt, repeat: "none" },
-    ]);
+    setReminders([...reminders, { id, title: "", fireAt, repeat: "none" }]);
     dispatch({ kind: "show", place: `reminder:${id}` });
     return onAdded();
   }

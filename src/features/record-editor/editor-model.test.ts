@@ -126,8 +126,8 @@ describe("the editor's fields", () => {
     const state = open();
     const moved = after(
       state,
-      { kind: "move-field", key: keyOf(state, "Account number"), by: -1 },
-      { kind: "move-field", key: keyOf(state, "BIC"), by: -1 },
+      { kind: "move-field", index: 0, by: -1 },
+      { kind: "move-field", index: 3, by: -1 },
       { kind: "remove-field", key: keyOf(state, "Sort code") },
     );
     expect(labels(moved)).toEqual(["Account number", "BIC", "BVN"]);

@@ -7,12 +7,12 @@ import type {
   VaultRecord,
 } from "../../rules/model";
 import { REMINDERS_MAX } from "../../rules/record";
+import { movedBy } from "../../rules/reorder";
 import {
   type EditorField,
   newField,
   withFilled,
   withMissingFields,
-  withMoved,
   withTemplate,
 } from "./field-list";
 import type { Scan } from "./scan-model";
@@ -62,7 +62,7 @@ export type EditorAction =
   | { kind: "add-field" }
   | { kind: "name-field"; key: number | null }
   | { kind: "change-field"; key: number; change: Partial<EditorField> }
-  | { kind: "move-field"; key: number; by: -1 | 1 }
+  | { kind: "move-field"; index: number; by: -1 | 1 }
   | { kind: "remove-field"; key: number }
   | { kind: "attaching"; isAttaching: boolean }
   | { kind: "attach"; attachment: Attachment }
@@ -114,7 +114,7 @@ function withForm(
     templateOf(category, formId),
   );
   return edited(
-    { ...state, category, namingKey: null },
+    { ...state, category, namingKey: null, notice: null },
     { categoryId: category.id, formId, fields },
   );
 }
@@ -173,7 +173,7 @@ export function reduceEditor(
       });
     case "move-field":
       return edited(state, {
-        fields: withMoved(fields, action.key, action.by),
+        fields: movedBy(fields, action.index, action.by),
       });
     case "remove-field":
       return edited(state, {

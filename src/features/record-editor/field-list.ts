@@ -93,11 +93,3 @@ export function withFilled(
       : field,
   );
 }
-
-export function withMoved(fields: Fields, key: number, by: -1 | 1): Fields {
-  const from = fields.findIndex((field) => field.key === key);
-  if (from === -1 || fields[from + by] === undefined) return fields;
-  const moved = [...fields];
-  moved.splice(from + by, 0, ...moved.splice(from, 1));
-  return moved;
-}

@@ -1,7 +1,7 @@
 import type { CardReading } from "../../rules/card";
 import { DEFAULT_CATEGORY_IDS } from "../../rules/category";
 import { shownValue } from "../../rules/field";
-import { CARD_FIELDS, PASSPORT_FIELDS } from "../../rules/forms";
+import { CARD_FIELDS, CARD_NETWORK, PASSPORT_FIELDS } from "../../rules/forms";
 import type { FieldDef } from "../../rules/model";
 import { countryName, type PassportReading } from "../../rules/passport";
 
@@ -40,7 +40,7 @@ const FRAMES_TO_FIND_EXPIRY = 4;
  */
 export function agreedCard(readings: readonly CardReading[]): Scan | null {
   const [latest] = readings;
-  if (!latest?.number) return null;
+  if (!latest?.number || !latest.network) return null;
   const { number, network } = latest;
   const dates = readings
     .filter((each) => each.number === number)
@@ -57,7 +57,7 @@ export function agreedCard(readings: readonly CardReading[]): Scan | null {
         shownValue({ ...CARD_FIELDS.number, value: number }),
       ],
       [CARD_FIELDS.expiry, expiry ?? ""],
-      [CARD_FIELDS.network, network],
+      [CARD_NETWORK, network],
     ],
     advice: expiry
       ? "Check these details against the card, then save."

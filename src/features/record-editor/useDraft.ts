@@ -2,12 +2,14 @@ import { useCallback, useEffect } from "react";
 
 import { useOpenVault } from "../../session/context";
 import { editFailureText } from "../../session/failure-text";
+import { useRouter } from "../../session/useRouter";
 import { useEditor } from "./editor-context";
 import { draftOf } from "./editor-draft";
 
 /** Seals a draft on every change. The returned call seals one now. */
 export function useDraft(): () => Promise<void> {
   const vault = useOpenVault();
+  const router = useRouter();
   const { get, subscribe, dispatch } = useEditor();
 
   const keep = useCallback(async () => {
@@ -23,9 +25,10 @@ export function useDraft(): () => Promise<void> {
       const isChanged =
         next.record !== last.record || next.otpKey !== last.otpKey;
       last = next;
-      if (isChanged) void keep();
+      // A field can still report its blur while the screen slides away.
+      if (isChanged && router.isFocused()) void keep();
     });
-  }, [get, subscribe, keep]);
+  }, [get, subscribe, keep, router]);
 
   return keep;
 }

@@ -29,11 +29,10 @@ export function useSave(leave: (go: () => void) => void): () => Promise<void> {
       dispatch({ kind: "show", place: "top" });
       return;
     }
+    // A change that landed during the save has begun a new draft.
+    if (get() !== state) await vault.discardDraft();
     toast("Record saved");
-    leave(() =>
-      state.stored
-        ? router.goBack()
-        : router.replace("Record", { recordId: state.record.id }),
-    );
+    // Where no Record screen lies below, one takes the editor's place.
+    leave(() => router.popTo("Record", { recordId: state.record.id }));
   };
 }
