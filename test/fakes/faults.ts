@@ -11,7 +11,7 @@ export const FAULTS = [
   "kill",
 ] as const;
 
-export type Fault = (typeof FAULTS)[number];
+type Fault = (typeof FAULTS)[number];
 
 /** Stands between the app and every storage, file and key-store call. */
 export interface Faults {

@@ -22,6 +22,8 @@ export interface FakePhone {
   readonly biometrics: Map<string, string>;
   /** Rows that make any read of them throw, as a corrupt database does. */
   readonly unreadableRows: Set<string>;
+  /** Android drops what a full disk cannot take, and reports no error. */
+  dropsFileWrites: boolean;
   acceptsFinger: boolean;
   now: number;
   elapsedMs: number;
@@ -50,6 +52,7 @@ export function fakePhone(): FakePhone {
     secrets: new Map(),
     biometrics: new Map(),
     unreadableRows: new Set(),
+    dropsFileWrites: false,
     acceptsFinger: true,
     now: Date.parse("2027-01-03T09:00:00.000Z"),
     elapsedMs: 50_000_000,
@@ -113,7 +116,8 @@ function fakeRows(
   };
 }
 
-function fakeFiles({ files }: FakePhone, faults: Faults): FileStore {
+function fakeFiles(phone: FakePhone, faults: Faults): FileStore {
+  const { files } = phone;
   return {
     list: () => faults.guard("files.list", () => [...files.keys()]),
     remove: (name) =>
@@ -126,6 +130,7 @@ function fakeFiles({ files }: FakePhone, faults: Faults): FileStore {
         return {
           write: (bytes) =>
             faults.guard("sink.write", () => {
+              if (phone.dropsFileWrites) return;
               written = Buffer.concat([written, bytes]);
               if (files.has(name)) files.set(name, written);
             }),

@@ -1,8 +1,9 @@
-import { describe, expect, test } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 
 import { TEST_PHRASE, TEST_PIN } from "../../dev/test-login";
 import { DONE, fail, succeed } from "../../src/ports/result";
 import { DAY_MS } from "../../src/vault/time";
+import { nodeBytes } from "../fakes/vault-ports";
 import {
   type App,
   editHeader,
@@ -211,6 +212,17 @@ describe("a lock", () => {
     const reopened = await launchUnlocked(kill(app));
     expect(titles(reopened)).toEqual(["Before"]);
     expect(reopened.open.readDraft()).toEqual(draft);
+  });
+
+  test("zeroes the data key", async () => {
+    const random = vi.spyOn(nodeBytes, "random");
+    const { vault } = await newVault();
+    const drawn = random.mock.results.map(({ value }): Uint8Array => value);
+    random.mockRestore();
+    const dataKey = drawn.find(({ length }) => length === 32);
+    expect(dataKey).not.toEqual(new Uint8Array(32));
+    await vault.lock();
+    expect(dataKey).toEqual(new Uint8Array(32));
   });
 
   test("stops an import and a backup", async () => {

@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, vi } from "vitest";
 
+import { openVaultOf, valueOf } from "../../dev/expect";
 import { TEST_PHRASE, TEST_PIN } from "../../dev/test-login";
 import type { Result } from "../../src/ports/result";
 import { phraseFromEntropy } from "../../src/rules/phrase";
@@ -47,10 +48,7 @@ export function speedUpTheMachine(): void {
   });
 }
 
-export function must<Value>(result: Result<Value, string>): Value {
-  if (!result.ok) throw new Error(`Failed with "${result.reason}"`);
-  return result.value;
-}
+export const must = valueOf;
 
 export async function launch(phone = fakePhone()): Promise<App> {
   const ports = fakeVaultPorts(phone);
@@ -61,9 +59,7 @@ export async function launch(phone = fakePhone()): Promise<App> {
     vault,
     faults: ports.faults,
     get open() {
-      const state = vault.state.get();
-      if (state.phase !== "open") throw new Error(`It is ${state.phase}`);
-      return state.vault;
+      return openVaultOf(vault);
     },
   };
 }

@@ -30,6 +30,7 @@ import {
   IDS,
   livedInVault,
   pageFiller,
+  PDF,
   record,
   saveWithScan,
 } from "./samples";
@@ -181,6 +182,18 @@ describe("the safety copy", () => {
     const started = app.faults.calls.length;
     while (!app.faults.calls.includes("sink.write", started))
       await app.open.readHistory("Passport");
+    expect(fileNames(await quit(app), ".finished")).toHaveLength(1);
+  });
+
+  test("gives up its room so that a full disk can still be cleared", async () => {
+    const app = await launchUnlocked(await quit(await livedInVault()));
+    app.phone.dropsFileWrites = true;
+    expect(await app.open.sealAttachment("a.pdf", PDF)).toEqual(
+      fail("no-space"),
+    );
+    expect(await app.open.deleteForGood(["Old licence"])).toEqual(DONE);
+    expect(app.phone.files.size).toBe(1);
+    app.phone.dropsFileWrites = false;
     expect(fileNames(await quit(app), ".finished")).toHaveLength(1);
   });
 

@@ -18,7 +18,7 @@ export interface Filled {
   readonly value: unknown;
 }
 
-export async function sealRow(
+async function sealRow(
   { ports, key }: Keyed,
   { slot, value }: Filled,
 ): Promise<string> {
