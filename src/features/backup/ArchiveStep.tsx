@@ -3,9 +3,8 @@ import type { ReactNode } from "react";
 import { PhraseInput } from "../../parts/PhraseInput";
 import type { Phrase } from "../../rules/model";
 import { Button } from "../../ui/Button";
-import { Notice } from "../../ui/Notice";
+import { ErrorText } from "../../ui/ErrorText";
 import { Screen } from "../../ui/Screen";
-import { Stack } from "../../ui/Stack";
 import { mismatchText, readFailureText } from "./backup-text";
 import type { ArchiveSteps } from "./useArchiveSteps";
 
@@ -53,8 +52,8 @@ export function ArchiveStep({
   }
 
   const footer = (
-    <Stack gap="lg">
-      {refusal !== null && <Notice tone="danger" text={refusal} />}
+    <>
+      <ErrorText text={refusal} />
       <Button
         variant="filled"
         large
@@ -62,7 +61,7 @@ export function ArchiveStep({
         busyLabel="Opening…"
         onPress={steps.pickFile}
       />
-    </Stack>
+    </>
   );
   return (
     <Screen title={title} onBack={onLeave} footer={footer}>

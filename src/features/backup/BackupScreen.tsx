@@ -7,13 +7,13 @@ import { countOf } from "../../rules/plural";
 import { useSnapshot } from "../../session/context";
 import type { ScreenProps } from "../../session/route-types";
 import { Button } from "../../ui/Button";
+import { ErrorText } from "../../ui/ErrorText";
 import { Group } from "../../ui/Group";
 import { Intro } from "../../ui/Intro";
 import { Notice } from "../../ui/Notice";
 import { Row } from "../../ui/Row";
 import { Screen } from "../../ui/Screen";
 import { Section } from "../../ui/Section";
-import { Stack } from "../../ui/Stack";
 import { useSingleRun } from "../../ui/useSingleRun";
 import { attachmentsOf } from "../../vault/archive/contents";
 import { SummaryRows } from "./SummaryRows";
@@ -23,7 +23,6 @@ export function BackupScreen({ navigation }: ScreenProps<"Backup">): ReactNode {
   const { job, shared, error, backUp } = useBackup();
   const { run, isRunning } = useSingleRun(backUp);
   const leave = (): void => navigation.goBack();
-  const failure = error !== null && <Notice tone="danger" text={error} />;
 
   if (shared) {
     const footer = (
@@ -43,7 +42,7 @@ export function BackupScreen({ navigation }: ScreenProps<"Backup">): ReactNode {
           text="Keep the file away from this phone, and apart from your 12 words."
         />
         <SummaryRows summary={shared} />
-        {failure}
+        <ErrorText text={error} />
         <Notice
           tone="third"
           text="If you closed the share sheet without saving the file, you have no copy of it."
@@ -53,11 +52,10 @@ export function BackupScreen({ navigation }: ScreenProps<"Backup">): ReactNode {
     );
   }
 
-  const footer = job.isRunning ? (
-    <JobProgress progress={job.progress} onCancel={job.cancel} />
-  ) : (
-    <Stack gap="lg">
-      {failure}
+  // Cancel stays out of the footer, where a double tap would land on it.
+  const footer = (
+    <>
+      <ErrorText text={error} />
       <Button
         variant="filled"
         large
@@ -66,7 +64,7 @@ export function BackupScreen({ navigation }: ScreenProps<"Backup">): ReactNode {
         busyLabel="Backing up…"
         onPress={run}
       />
-    </Stack>
+    </>
   );
   return (
     <Screen title="Back up" onBack={leave} footer={footer}>
@@ -74,7 +72,11 @@ export function BackupScreen({ navigation }: ScreenProps<"Backup">): ReactNode {
         title="Your vault in one file"
         text="It is encrypted, and your 12 words alone open it on any phone. You choose where it goes."
       />
-      <Outlook />
+      {job.isRunning ? (
+        <JobProgress progress={job.progress} onCancel={job.cancel} />
+      ) : (
+        <Outlook />
+      )}
     </Screen>
   );
 }

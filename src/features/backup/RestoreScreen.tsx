@@ -2,14 +2,13 @@ import { type ReactNode, useState } from "react";
 
 import { ChoosePin } from "../../parts/ChoosePin";
 import { JobProgress } from "../../parts/JobProgress";
-import { useVault, useVaultState } from "../../session/context";
+import { useSession, useVaultState } from "../../session/context";
 import type { ScreenProps } from "../../session/route-types";
 import { useJob } from "../../session/useJob";
 import { Button } from "../../ui/Button";
 import { Intro } from "../../ui/Intro";
 import { Notice } from "../../ui/Notice";
 import { Screen } from "../../ui/Screen";
-import { useToast } from "../../ui/useToast";
 import { ArchiveStep } from "./ArchiveStep";
 import { contentsText, lacksText, readFailureText } from "./backup-text";
 import { StepList } from "./StepList";
@@ -25,9 +24,8 @@ export function RestoreScreen({
   navigation,
   route,
 }: ScreenProps<"Restore">): ReactNode {
-  const vault = useVault();
+  const { vault, greeting } = useSession();
   const { phase } = useVaultState();
-  const toast = useToast();
   const job = useJob();
   const steps = useArchiveSteps(route.params.from);
   const [setback, setSetback] = useState<Setback | null>(null);
@@ -39,7 +37,7 @@ export function RestoreScreen({
       steps.read((source) => vault.restoreBackup(source, credentials, work)),
     );
     if (result.ok) {
-      toast(
+      greeting.set(
         lacksText(result.value) ?? `Restored ${contentsText(result.value)}`,
       );
       if (phase === "open") navigation.popToTop();
@@ -113,7 +111,7 @@ function WhatIsNeeded({ isFirstRun }: { isFirstRun: boolean }): ReactNode {
         title="Start with your backup"
         text={
           isFirstRun
-            ? "This phone holds no vault, and Papertin keeps nothing online. Your phrase needs a backup file to open."
+            ? "This phone holds no vault, and Papertin keeps nothing online. So your phrase needs a backup file too."
             : "Your records come back as they were when the backup was made."
         }
       />

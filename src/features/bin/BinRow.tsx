@@ -6,24 +6,20 @@ import { countOf } from "../../rules/plural";
 import { useCategory } from "../../session/context";
 import { useNow } from "../../session/useNow";
 import { Badge } from "../../ui/Badge";
-import { IconButton } from "../../ui/IconButton";
 import { Row } from "../../ui/Row";
-import type { Press } from "../../ui/useSingleRun";
 import type { BinnedRecord } from "../../vault/api";
 
 const LAST_DAYS = 3;
 
 interface Props {
   binned: BinnedRecord;
-  onRestore: Press;
-  onDelete: Press;
+  onPress: () => void;
 }
 
-export function BinRow({ binned, onRestore, onDelete }: Props): ReactNode {
+export function BinRow({ binned, onPress }: Props): ReactNode {
   const { record, deletedAt } = binned;
   const category = useCategory(record.categoryId);
   const daysLeft = binDaysLeft(deletedAt, useNow("minute"));
-  const details = [record.owner, `${countOf(daysLeft, "day")} left`];
   return (
     <Row
       variant="page"
@@ -35,22 +31,12 @@ export function BinRow({ binned, onRestore, onDelete }: Props): ReactNode {
         )
       }
       title={record.title}
-      detail={details.filter(Boolean).join(" · ")}
-      detailTone={daysLeft <= LAST_DAYS ? "expiring" : "third"}
-      trailing={
-        <>
-          <IconButton
-            icon="arrow-undo"
-            label={`Restore ${record.title}`}
-            onPress={onRestore}
-          />
-          <IconButton
-            icon="trash"
-            label={`Delete ${record.title} for good`}
-            onPress={onDelete}
-          />
-        </>
-      }
+      detail={[category?.name ?? "Deleted category", record.owner]
+        .filter(Boolean)
+        .join(" · ")}
+      value={`${countOf(daysLeft, "day")} left`}
+      valueTone={daysLeft <= LAST_DAYS ? "expiring" : "third"}
+      onPress={onPress}
     />
   );
 }

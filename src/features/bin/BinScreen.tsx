@@ -11,39 +11,43 @@ import { Button } from "../../ui/Button";
 import { ConfirmDialog } from "../../ui/ConfirmDialog";
 import { EmptyState } from "../../ui/EmptyState";
 import { List } from "../../ui/List";
+import { OptionSheet } from "../../ui/OptionSheet";
 import { Screen } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
 import { BinRow } from "./BinRow";
 
 const PROMISE = `Deleted records stay here for ${BIN_DAYS} days, with their attachments.`;
 
+type Overlay = "options" | "confirmation";
+
 export function BinScreen({ navigation }: ScreenProps<"Bin">): ReactNode {
   const vault = useOpenVault();
   const bin = useSelected((snapshot) => snapshot.bin);
   const guard = useEditGuard();
   const report = useReport();
-  // Kept after the dialog closes, so that its words last while it fades.
-  const [doomed, setDoomed] = useState<readonly VaultRecord[]>([]);
-  const [isAsking, setIsAsking] = useState(false);
+  // Kept after an overlay closes, so that its words last while it fades.
+  const [chosen, setChosen] = useState<readonly VaultRecord[]>([]);
+  const [overlay, setOverlay] = useState<Overlay | null>(null);
+  const dismiss = (): void => setOverlay(null);
 
   function restore({ id }: VaultRecord): Promise<boolean> {
     return report(vault.undeleteRecord(id), "Record restored");
   }
 
-  function ask(records: readonly VaultRecord[]): void {
-    setDoomed(records);
-    guard(() => setIsAsking(true));
+  function show(next: Overlay, records: readonly VaultRecord[]): void {
+    setChosen(records);
+    guard(() => setOverlay(next));
   }
 
   async function deleteForGood(): Promise<void> {
     await report(
-      vault.deleteForGood(doomed.map(({ id }) => id)),
-      `${countOf(doomed.length, "record")} deleted for good`,
+      vault.deleteForGood(chosen.map(({ id }) => id)),
+      `${countOf(chosen.length, "record")} deleted for good`,
     );
-    setIsAsking(false);
+    dismiss();
   }
 
-  const only = doomed.length === 1 ? doomed[0] : undefined;
+  const only = chosen.length === 1 ? chosen[0] : undefined;
   return (
     <Screen
       title="Recently deleted"
@@ -53,7 +57,12 @@ export function BinScreen({ navigation }: ScreenProps<"Bin">): ReactNode {
         bin.length > 0 && (
           <Button
             label="Empty"
-            onPress={() => ask(bin.map(({ record }) => record))}
+            onPress={() =>
+              show(
+                "confirmation",
+                bin.map(({ record }) => record),
+              )
+            }
           />
         )
       }
@@ -66,20 +75,39 @@ export function BinScreen({ navigation }: ScreenProps<"Bin">): ReactNode {
         renderItem={({ item }) => (
           <BinRow
             binned={item}
-            onRestore={() => guard(() => restore(item.record))}
-            onDelete={() => ask([item.record])}
+            onPress={() => show("options", [item.record])}
           />
         )}
       />
+      {only && (
+        <OptionSheet
+          visible={overlay === "options"}
+          title={only.title}
+          onDismiss={dismiss}
+          options={[
+            {
+              label: "Restore record",
+              icon: "arrow-undo",
+              onPress: () => restore(only),
+            },
+            {
+              label: "Delete for good",
+              icon: "trash",
+              destructive: true,
+              onPress: () => setOverlay("confirmation"),
+            },
+          ]}
+        />
+      )}
       <ConfirmDialog
-        visible={isAsking}
-        title={`Delete ${only ? `“${only.title}”` : countOf(doomed.length, "record")} for good?`}
+        visible={overlay === "confirmation"}
+        title={`Delete ${only ? `“${only.title}”` : countOf(chosen.length, "record")} for good?`}
         text={`${only ? "Its" : "Their"} attachments and history go too. This cannot be undone.`}
         confirmLabel="Delete for good"
         busyLabel="Deleting…"
         destructive
         onConfirm={deleteForGood}
-        onDismiss={() => setIsAsking(false)}
+        onDismiss={dismiss}
       />
     </Screen>
   );

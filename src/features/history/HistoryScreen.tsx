@@ -18,7 +18,7 @@ import { VersionView } from "./VersionView";
 type History = Awaited<ReturnType<OpenVault["readHistory"]>>;
 
 const PROMISE =
-  "The last 10 versions of its fields, notes and code key are kept.";
+  "Papertin keeps the last 10 versions of a record’s fields, notes and code key.";
 
 export function HistoryScreen({
   navigation,

@@ -33,10 +33,10 @@ it.each([
 it("warns that restoring would take the code key away", () => {
   const now = version([], { otpSecret: "JBSWY3DP", notes: "New" });
   expect(restoreText(now, version([], { notes: "Old" }))).toBe(
-    "Restoring changes Notes; removes Code key.",
+    "Restoring will change Notes; remove Code key.",
   );
   expect(restoreText(now, { ...now, otpDigits: 8 })).toBe(
-    "Restoring changes Code key.",
+    "Restoring will change Code key.",
   );
 });
 

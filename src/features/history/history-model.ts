@@ -24,13 +24,13 @@ export function nextEditText(
   return `The next edit ${changes || "kept every value"}`;
 }
 
-/** "Restoring changes PIN, Notes; removes BVN." */
+/** "Restoring will change PIN, Notes; remove BVN." */
 export function restoreText(
   record: VaultRecord,
   version: RecordVersion,
 ): string {
-  const changes = describe(record, version, (change) => `${change}s`);
-  return `Restoring ${changes || "keeps every value"}.`;
+  const changes = describe(record, version, (change) => change);
+  return `Restoring will ${changes || "keep every value"}.`;
 }
 
 /** Title, attachments, links and reminders stay as they are now. */
