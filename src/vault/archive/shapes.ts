@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { ATTACHMENT_MAX_BYTES } from "../../rules/attachment";
 import { FIELD_TYPES } from "../../rules/model";
@@ -13,7 +13,7 @@ export type Lists = Omit<ArchiveContents, keyof ArchiveFacts>;
 
 const text = z.string();
 const flag = z.optional(z.boolean());
-const count = z.int().min(0);
+const count = z.number().int().min(0);
 const fieldType = z.enum(FIELD_TYPES);
 
 const category = z.object({
@@ -46,8 +46,8 @@ const version = z.object({
   notes: text,
   otpSecret: z.nullable(text),
   otpAlgorithm: z.enum(["SHA1", "SHA256", "SHA512"]),
-  otpDigits: z.literal([6, 8]),
-  otpPeriod: z.literal([30, 60]),
+  otpDigits: z.union([z.literal(6), z.literal(8)]),
+  otpPeriod: z.union([z.literal(30), z.literal(60)]),
   updatedAt: text,
 });
 
@@ -62,7 +62,7 @@ const record = version.extend({
       id: text,
       kind: z.enum(["pdf", "image"]),
       fileName: text,
-      sizeBytes: z.int().min(1).max(ATTACHMENT_MAX_BYTES),
+      sizeBytes: z.number().int().min(1).max(ATTACHMENT_MAX_BYTES),
       encPath: text,
       createdAt: text,
     }),
@@ -90,14 +90,14 @@ const factsPiece: z.ZodType<FactsPiece> = z.object({
       lastCheckedAt: text,
     }),
   ),
-  autoLockSec: z.literal([0, 60, 300]),
+  autoLockSec: z.union([z.literal(0), z.literal(60), z.literal(300)]),
   damagedPages: count,
   dataKey: z.nullable(text),
   total: count,
 });
 
 const listPiece: z.ZodType<Partial<Lists>> = z
-  .strictObject({
+  .object({
     categories: z.array(category),
     records: z.array(record),
     bin: z.array(
@@ -107,7 +107,8 @@ const listPiece: z.ZodType<Partial<Lists>> = z
       z.object({ recordId: text, versions: z.array(version) }),
     ),
   })
-  .partial();
+  .partial()
+  .strict();
 
 export function parseFacts(plain: Uint8Array): FactsPiece | null {
   return parse(factsPiece, plain);
