@@ -5,8 +5,8 @@ import { startSession } from "../../src/session/session";
 import { createVault } from "../../src/vault/vault";
 import { createLocalBilling } from "../local-billing";
 import { createControls } from "./controls";
+import { pressButtonForKey } from "./keyboard";
 import { Desk } from "./panel/Desk";
-import { pressPadKey } from "./pin-keys";
 import { createPorts, vaultPorts } from "./ports";
 import { prefetchVendor } from "./stand-ins/vendor";
 
@@ -16,7 +16,7 @@ const session = startSession(vault, ports);
 const controls = createControls(vault);
 
 window.papertinDev = controls;
-addEventListener("keydown", pressPadKey);
+addEventListener("keydown", pressButtonForKey);
 addEventListener("load", prefetchVendor);
 
 registerRootComponent(() => (

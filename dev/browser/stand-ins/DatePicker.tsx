@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 
 import type { DatePickerProps } from "../../../src/ports/views";
+import { formatDay } from "../../../src/rules/dates";
 import { Button } from "../../../src/ui/Button";
 import { Dialog } from "../../../src/ui/Dialog";
 import { useTheme } from "../../../src/ui/theme";
@@ -26,6 +27,8 @@ export function DatePicker({
     <Dialog
       visible
       title={label}
+      // The input puts day and month in the order of the browser's language.
+      text={mode === "date" ? formatDay(chosen) : undefined}
       onDismiss={onCancel}
       actions={
         <>

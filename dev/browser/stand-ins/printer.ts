@@ -17,7 +17,7 @@ interface Run {
 /** Lays the HTML out on a sheet of A4 that lies off screen while it is used. */
 async function onSheet<Value>(
   html: string,
-  use: (sheet: Window) => Value | Promise<Value>,
+  work: (sheet: Window) => Value | Promise<Value>,
 ): Promise<Value> {
   const frame = document.createElement("iframe");
   frame.ariaHidden = "true";
@@ -30,7 +30,7 @@ async function onSheet<Value>(
   });
   try {
     if (!frame.contentWindow) throw new Error("The sheet did not load");
-    return await use(frame.contentWindow);
+    return await work(frame.contentWindow);
   } finally {
     frame.remove();
   }

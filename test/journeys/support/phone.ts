@@ -72,19 +72,14 @@ export class Phone {
   async showToCamera(png: Uint8Array): Promise<void> {
     await this.page.context().grantPermissions(["camera"]);
     await this.page.evaluate(async (bytes) => {
-      const isFilming = window.cameraScene !== undefined;
-      const scene = await createImageBitmap(new Blob([bytes]));
-      window.cameraScene = scene;
-      if (isFilming) return;
-      const canvas = document.createElement("canvas");
-      const film = () => {
-        const picture = window.cameraScene ?? scene;
-        canvas.width = picture.width;
-        canvas.height = picture.height;
-        canvas.getContext("2d")?.drawImage(picture, 0, 0);
-      };
-      film();
-      setInterval(film, 200);
+      const picture = await createImageBitmap(new Blob([bytes]));
+      const canvas = (window.cameraScene ??= document.createElement("canvas"));
+      const pen = canvas.getContext("2d");
+      canvas.width = picture.width;
+      canvas.height = picture.height;
+      pen?.drawImage(picture, 0, 0);
+      // A canvas sends a frame only when it is drawn on.
+      setInterval(() => pen?.drawImage(canvas, 0, 0), 200);
       navigator.mediaDevices.getUserMedia = async () => canvas.captureStream();
     }, new Uint8Array(png));
   }
@@ -102,6 +97,6 @@ export class Phone {
 
 declare global {
   interface Window {
-    cameraScene?: ImageBitmap;
+    cameraScene?: HTMLCanvasElement;
   }
 }

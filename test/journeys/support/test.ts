@@ -35,18 +35,18 @@ interface Fixtures {
 
 export const test = playwrightTest.extend<Fixtures>({
   faults: [
-    async ({ context, baseURL = "" }, provide) => {
+    async ({ context, baseURL }, provide) => {
       const faults: string[] = [];
-      await guard(context, baseURL, faults);
+      await guard(context, baseURL!, faults);
       await provide(faults);
       expect(faults, "page errors and outside requests").toEqual([]);
     },
     { auto: true },
   ],
   app: ({ page }, provide) => provide(new App(page)),
-  async otherApp({ browser, baseURL = "", faults }, provide) {
+  async otherApp({ browser, baseURL, faults }, provide) {
     const context = await browser.newContext();
-    await guard(context, baseURL, faults);
+    await guard(context, baseURL!, faults);
     await provide(new App(await context.newPage()));
     await context.close();
   },

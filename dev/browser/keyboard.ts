@@ -12,8 +12,9 @@ function shownButton(name: string): HTMLElement | undefined {
   );
 }
 
-/** Lets a computer's keyboard press the keys of the PIN pad that is showing. */
-export function pressPadKey(event: KeyboardEvent): void {
+/** Lets a computer's keyboard work the PIN pad and close a dialog. */
+export function pressButtonForKey(event: KeyboardEvent): void {
+  if (event.key === "Escape") shownButton("Dismiss")?.click();
   const name = padKeyName(event);
   if (!name || document.activeElement?.matches("input, textarea")) return;
   if (shownButton("Delete digit")) shownButton(name)?.click();
