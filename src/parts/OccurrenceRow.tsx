@@ -36,18 +36,18 @@ export const OccurrenceRow = memo(function OccurrenceRow({
   const daysLeft = daysBetween(today(now), day);
   const isPressing = daysLeft >= 0 && daysLeft <= PRESSING_DAYS;
   const isFull = variant === "page";
-  const details = [
-    record.title,
-    record.owner,
-    formatNearDay(day, now) + (isFull ? `, ${timeOf(moment)}` : ""),
-    isFull && reminder.repeat !== "none" && reminder.repeat,
-  ];
+  const whose = [record.title, record.owner].filter(Boolean).join(" · ");
+  const date = formatNearDay(day, now);
+  const repeat = reminder.repeat === "none" ? "" : ` · ${reminder.repeat}`;
+  const detail = isFull
+    ? `${whose}\n${date}, ${timeOf(moment)}${repeat}`
+    : `${whose} · ${date}`;
   return (
     <Row
       variant={variant}
       leading={<CategoryBadge category={category} size={isFull ? 38 : 32} />}
       title={reminder.title}
-      detail={details.filter(Boolean).join(" · ")}
+      detail={detail}
       value={relativeDay(day, now)}
       valueTone={isPressing ? "expiring" : "third"}
       mark={null}

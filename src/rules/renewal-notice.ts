@@ -1,4 +1,5 @@
 import { DEFAULT_CATEGORY_IDS } from "./category";
+import { memoByIdentity } from "./memo";
 import type { VaultRecord } from "./model";
 
 /** How long before an expiry a reminder comes. */
@@ -64,11 +65,15 @@ const BY_CATEGORY: Readonly<Record<string, RenewalNotice>> = {
 };
 
 /** Goes by what the record calls itself, since not every record uses a form. */
-export function noticeFor(record: VaultRecord): RenewalNotice {
-  const { formId, title, fields, categoryId } = record;
-  const names = [formId, title, ...fields.map(({ label }) => label)].join("\n");
-  if (/\bpassport\b/i.test(names)) return PASSPORT_NOTICE;
-  if (/\bdriv\S*[ -]licen[cs]e/i.test(names)) return LICENCE_NOTICE;
-  const isCard = fields.some(({ type }) => type === "cardNumber");
-  return BY_CATEGORY[categoryId] ?? (isCard ? CARD_NOTICE : USUAL_NOTICE);
-}
+export const noticeFor = memoByIdentity(
+  (record: VaultRecord): RenewalNotice => {
+    const { formId, title, fields, categoryId } = record;
+    const names = [formId, title, ...fields.map(({ label }) => label)].join(
+      "\n",
+    );
+    if (/\bpassport\b/i.test(names)) return PASSPORT_NOTICE;
+    if (/\bdriv\S*[ -]licen[cs]e/i.test(names)) return LICENCE_NOTICE;
+    const isCard = fields.some(({ type }) => type === "cardNumber");
+    return BY_CATEGORY[categoryId] ?? (isCard ? CARD_NOTICE : USUAL_NOTICE);
+  },
+);

@@ -15,7 +15,7 @@ interface Entry {
 }
 
 const JOINERS = /['-]/g;
-const JOINERS_OR_SPACE_BY_DIGIT = /['-]| (?=\d)|(\d) /g;
+const JOINERS_OR_SPACE_BY_DIGIT = /['-]| (?:(?=\d)|(?<=\d ))/g;
 const SPACE_BETWEEN_DIGITS = /(\d)\s+(?=\d)/g;
 
 const entryOf = memoByIdentity((record: VaultRecord): Entry => {
@@ -27,7 +27,7 @@ const entryOf = memoByIdentity((record: VaultRecord): Entry => {
   }
   const text = fold(`${record.title}\n${labels}\n${values}`).replace(
     JOINERS_OR_SPACE_BY_DIGIT,
-    "$1",
+    "",
   );
   const titleEnd = text.indexOf("\n");
   const labelsEnd = text.indexOf("\n", titleEnd + 1);

@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 
 import { RecordRow } from "../../parts/RecordRow";
 import { TabScreen } from "../../parts/TabScreen";
@@ -32,7 +32,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactNode {
       body="bare"
       leading={<Logo />}
       title="Papertin"
-      subtitle={`${countOf(count, "record")} · on this phone`}
+      subtitle={`${countOf(count, "record")} · on\u00a0this\u00a0phone`}
       actions={
         <>
           <IconButton
@@ -71,7 +71,8 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactNode {
 function Searchable({ children }: { children: ReactNode }): ReactNode {
   const records = useSelected((snapshot) => snapshot.records);
   const [typed, setTyped] = useState("");
-  const query = useDeferredValue(typed.trim());
+  // Not deferred: FlashList breaks if a render with new data is abandoned.
+  const query = typed.trim();
   const found = useMemo(() => searchRecords(records, query), [records, query]);
 
   return (
