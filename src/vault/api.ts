@@ -41,6 +41,8 @@ export type BackupFailure =
 export interface Job {
   readonly signal: { readonly aborted: boolean };
   readonly onProgress: (progress: Progress) => void;
+  /** How the work gives way to the screen, if not by a plain timer. */
+  readonly rest?: () => Promise<void>;
 }
 
 export interface Progress {

@@ -117,11 +117,10 @@ export function createKeeper(ports: VaultPorts): Keeper {
     lock() {
       locksGiven += 1;
       const closed = inTurn(close);
-      if (unlocked) {
-        unlocked.isLocking = true;
-        showLocked(unlocked.gate);
-      }
-      return closed;
+      if (!unlocked) return closed;
+      unlocked.isLocking = true;
+      showLocked(unlocked.gate);
+      return unlocked.pacer.hurry(closed);
     },
 
     refreshLocked() {

@@ -238,6 +238,19 @@ describe("a lock", () => {
     ]);
   });
 
+  test("wakes a job that is waiting on a timer that the system has stopped", async () => {
+    const { open, vault } = await newVault();
+    const timers = vi.getTimerCount();
+    const slowJob = {
+      ...JOB,
+      onProgress: () => vi.setSystemTime(Date.now() + 1000),
+    };
+    const importing = open.importRecords(batchOf(3), slowJob);
+    while (vi.getTimerCount() === timers) await Promise.resolve();
+    await vault.lock();
+    expect(await importing).toEqual(fail("cancelled"));
+  });
+
   test("withholds a file that was being opened", async () => {
     const app = await newVault();
     const { attachments } = await saveWithScan(app, record("Passport"));

@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 import type { RowStore } from "../../ports/storage";
 import { KEY_BYTES, PIN_ROUNDS, SALT_BYTES } from "../keys";
@@ -9,26 +9,29 @@ import { commitRows, readRow, type Rows } from "../storage/rows";
 /** Leaves room to raise the cost, but not for a bad value to hang the app. */
 const PIN_ROUNDS_MAX = 5_000_000;
 
-function hex(byteCount: number): z.ZodMiniString<string> {
-  return z.string().check(z.regex(/^[0-9a-f]*$/), z.length(byteCount * 2));
+function hex(byteCount: number): z.ZodString {
+  return z.string().regex(new RegExp(`^[0-9a-f]{${byteCount * 2}}$`));
 }
 
 const wrappedKey = hex(KEY_BYTES + SEAL_OVERHEAD);
-const versioned = z.object({ format: z.int() });
-const keyStoreRef = z.object({ id: z.guid(), pinSalt: hex(SALT_BYTES) });
+const versioned = z.object({ format: z.number().int() });
+const keyStoreRef = z.object({
+  id: z.string().uuid(),
+  pinSalt: hex(SALT_BYTES),
+});
 
-const headerShape = z.extend(keyStoreRef, {
+const headerShape = keyStoreRef.extend({
   format: z.literal(FORMAT_VERSION),
   createdAt: z.string(),
   pinKdf: z.literal("PBKDF2-SHA256"),
-  pinRounds: z.int().check(z.gte(PIN_ROUNDS), z.lte(PIN_ROUNDS_MAX)),
+  pinRounds: z.number().int().min(PIN_ROUNDS).max(PIN_ROUNDS_MAX),
   wrappedKeyPin: wrappedKey,
   seedSalt: hex(SALT_BYTES),
   wrappedKeySeed: wrappedKey,
   seedCheck: hex(32),
   wrappedKeyBiometric: z.nullable(wrappedKey),
   pinUsedAt: z.string(),
-  failedAttempts: z.int().check(z.gte(0)),
+  failedAttempts: z.number().int().min(0),
   /** For the record only. `wait` decides, since the date can be changed. */
   lockUntil: z.nullable(z.string()),
   wait: z.nullable(z.object({ leftMs: z.number(), atElapsedMs: z.number() })),

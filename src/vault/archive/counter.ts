@@ -1,4 +1,5 @@
 import type { Job, Progress } from "../api";
+import { createPacer } from "../pacer";
 
 /** The longest that work may keep the screen from drawing and taking a tap. */
 const TURN_MS = 80;
@@ -17,6 +18,7 @@ export function createCounter(
   total: number,
 ): Counter {
   if (job === undefined) return () => Promise.resolve(true);
+  const rest = job.rest ?? createPacer().rest;
   let done = 0;
   let turnStart = Date.now();
   job.onProgress({ stage, done, total });
@@ -25,7 +27,7 @@ export function createCounter(
     done += count;
     if (count > 0) job.onProgress({ stage, done, total });
     if (Math.abs(Date.now() - turnStart) > TURN_MS) {
-      await new Promise((resume) => setTimeout(resume, 0));
+      await rest();
       turnStart = Date.now();
     }
     return !job.signal.aborted;

@@ -5,6 +5,7 @@ import type { Gate } from "../access/gate";
 import type { Job, WriteFailure } from "../api";
 import { type Change, isWhole } from "../ledger/ledger";
 import { asWriteFailure, bestEffort } from "../outcome";
+import { createPacer, type Pacer } from "../pacer";
 import type { Queue } from "../queue";
 import { reconcile } from "../recovery/repair";
 import { type SafetyCopy, startSafetyCopy } from "../recovery/safety-copy";
@@ -25,6 +26,8 @@ export interface Unlocked {
   readonly inTurn: Queue;
   readonly store: LedgerStore;
   readonly safetyCopy: SafetyCopy;
+  /** Paces the running job, which a lock must be able to wake. */
+  readonly pacer: Pacer;
   desk: Desk;
   commandsGiven: number;
   isLocking: boolean;
@@ -46,6 +49,7 @@ export async function beginUnlocked(
       inTurn,
       store,
       safetyCopy,
+      pacer: createPacer(),
       desk,
       commandsGiven: 0,
       isLocking: false,
@@ -93,7 +97,7 @@ export function untilLocked(open: Unlocked, job: Job): Job {
       return open.isLocking || job.signal.aborted;
     },
   };
-  return { signal, onProgress: job.onProgress };
+  return { signal, onProgress: job.onProgress, rest: open.pacer.rest };
 }
 
 /** Commits a change, then removes the rows and files that it left behind. */

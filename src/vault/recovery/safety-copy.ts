@@ -6,6 +6,7 @@ import { writeArchive } from "../archive/write";
 import { type Change, isWhole, type Ledger } from "../ledger/ledger";
 import type { EntryChanges } from "../ledger/pages";
 import { bestEffort } from "../outcome";
+import { createPacer } from "../pacer";
 import { createQueue } from "../queue";
 import { loadFile } from "../storage/files";
 import type { CommitOptions, LedgerStore } from "../storage/ledger-store";
@@ -16,7 +17,6 @@ import {
 } from "../storage/safety-files";
 import type { Keyed } from "../storage/sealed-rows";
 import { contentsOf, phraseOf, withoutRecords } from "./archiving";
-import { createPacer } from "./pacer";
 
 /** How long changes must pause before the copy catches up with them. */
 const QUIET_MS = 2000;
