@@ -19,7 +19,7 @@ export function aegisSource(database: JsonObject): Source {
       const entry = accountEntry(`Item ${index + 1}`, {
         issuer: asText(item.issuer),
         name: asText(item.name),
-        kind: asText(item.type),
+        kind: asText(item.type).trim(),
         secret: asText(info.secret),
         algorithm: asText(info.algo),
         digits: asText(info.digits),

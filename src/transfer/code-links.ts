@@ -16,7 +16,7 @@ const CODE_LINK = /^(?:otpauth(?:-migration)?|steam):\/\//i;
 
 /** What QR readers and lists put before a link. */
 const LEAD = /^(?:QR-Code:|[-*] |\d+[.)] )/;
-const NOT_AN_ENTRY = /^(?:#|\/\/|```|$)/;
+const NOT_AN_ENTRY = /^(?:#|\/\/|$)/;
 const BETWEEN_LINKS = /,(?=otpauth:)/;
 const LINE_END = /\r\n?|\n/;
 const LINES_TO_JUDGE = 50;

@@ -6,7 +6,7 @@ import {
 } from "./app-layouts";
 import { isFilled } from "./csv-rows";
 import { shapeOfLabel } from "./field-shapes";
-import type { Column, ColumnRole } from "./import-model";
+import type { Choices, Column, ColumnRole } from "./import-model";
 import { keyOf, labelOf } from "./labels";
 import { isCardNumber, mentionsSecret } from "./secret-signs";
 import { MOST_COLUMNS, rowProblem, type Table } from "./table";
@@ -23,6 +23,7 @@ const UNSHOWN: readonly ColumnRole[] = [
   "code",
   "fields",
   "notes",
+  "skip",
 ];
 
 interface Sampled {
@@ -32,17 +33,22 @@ interface Sampled {
   readonly values: readonly string[];
 }
 
-/** How each column that holds a value is understood at first. */
-export function guessColumns(table: Table, layout: AppLayout): Column[] {
-  const columns = sampleColumns(table, layout).map((column) => ({
+/** How each column that holds a value is understood, after any corrections. */
+export function readColumns(
+  table: Table,
+  layout: AppLayout,
+  { roles = {} }: Choices,
+): Column[] {
+  const guesses = sampleColumns(table, layout).map((column) => ({
     ...column,
     role: roleOf(column, layout),
   }));
-  const title = titleColumn(columns, layout);
-  const filled = columns.filter(({ values }) => values.length > 0);
-  return filled.map((column) => {
-    const role = column === title ? "title" : column.role;
-    const { index, label, values } = column;
+  const hasChosenTitle = Object.values(roles).includes("title");
+  const title = hasChosenTitle ? undefined : titleColumn(guesses, layout);
+  const filled = guesses.filter(({ values }) => values.length > 0);
+  return filled.map((guess) => {
+    const { index, label, values } = guess;
+    const role = roles[index] ?? (guess === title ? "title" : guess.role);
     return { index, label, role, example: exampleOf(values[0], role) };
   });
 }

@@ -8,6 +8,7 @@ import type { Entry, ImportedRecord } from "./import-model";
 
 const NAMING_LABELS = [
   /^(?:First|Last|Full) name$/i,
+  /^URL$/,
   /^(?:Username|Email|Login)$/i,
   /^Kind$/,
 ];

@@ -19,7 +19,7 @@ const SECRETS: readonly Rule[] = [
     shapeOfType("cvv"),
   ],
   [
-    /^(?:(?:atm|bank|credit|debit|payment) )?card (?:number|no|num)$|^pan$/,
+    /^(?:(?:atm|bank|credit|debit|payment) )?card (?:number|no|num)$|^(?:atm|credit|debit) card$|^pan$/,
     shapeOfType("cardNumber"),
   ],
   [
@@ -57,7 +57,7 @@ const HARMLESS_WORDS = new Set(
 
 /** "Code" and "card" are harmless in these and nowhere else. */
 const HARMLESS_PHRASES =
-  /\b(?:(?:sort|swift|bic|bank|branch|post|postal|zip|country) code|name on card|card (?:holder|type|network|expiry|name)|smart card|(?:tracking|customer|user|member) id)\b/g;
+  /\b(?:(?:sort|swift|bic|bank|branch|post|postal|zip|country) code|name on card|card (?:holder|type|network|expiry|name)|smart card|s n|(?:tracking|customer|user|member) id)\b/g;
 
 /** With nothing to say what it numbers, it could be a card's. */
 const BARE_NUMBER = /^(?:number|num|no)?$/;

@@ -38,7 +38,7 @@ export function keyOf(name: string): string {
 
 export function wordsOf(label: string): string[] {
   return fold(label)
-    .replace(/'s\b|\d+/g, " ")
+    .replace(/'s\b|[\d₦£€]+/g, " ")
     .split(PUNCTUATION)
     .filter((word) => word !== "");
 }

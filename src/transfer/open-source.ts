@@ -7,25 +7,28 @@ import type { Choices, ImportResult, Source } from "./import-model";
 import { asObject, parseJson } from "./json";
 import { isOwnTable, ownSource } from "./own-source";
 import { refusalOfBytes, refuse } from "./refusals";
-import { findTable } from "./table";
+import type { Steps } from "./steps";
+import { findTable, isPlainText } from "./table";
 import { tableSource } from "./table-source";
 
 const JSON_START = /^\s*(?:\{\s*(?:["}]|$)|\[\s*[{["\]])/;
+const WRAPPING = /^(?:```\w*|\/\/ [^,;\t\r\n]*)[\r\n]+/;
 const MARKUP_START = /^\s*<(?:\?xml|!doctype|html)/i;
 
 /** Hands the file to the reader for its kind. */
-export function openSource(
+export function* openSource(
   bytes: Uint8Array,
   choices: Choices,
-): ImportResult<Source> {
+): Steps<ImportResult<Source>> {
   const refusal = refusalOfBytes(bytes);
   if (refusal) return refusal;
-  const text = decode(bytes);
-  if (text === null) return refuse("not-utf8");
+  const decoded = decode(bytes);
+  if (decoded === null) return refuse("not-utf8");
+  const text = unwrapped(decoded);
   if (MARKUP_START.test(text)) return refuse("unknown-format");
   if (JSON_START.test(text)) return openJson(text);
   if (isLinkList(text)) return succeed(linkListSource(text));
-  return openTable(text, choices);
+  return yield* openTable(text, choices);
 }
 
 function decode(bytes: Uint8Array): string | null {
@@ -34,6 +37,14 @@ function decode(bytes: Uint8Array): string | null {
   } catch {
     return null;
   }
+}
+
+/** Without the code fence or comment that a file gains on its way through a chat. */
+function unwrapped(text: string): string {
+  const opening = WRAPPING.exec(text)?.[0];
+  return opening
+    ? text.slice(opening.length).replace(/[\r\n]```\s*$/, "")
+    : text;
 }
 
 function openJson(text: string): ImportResult<Source> {
@@ -50,11 +61,15 @@ function openJson(text: string): ImportResult<Source> {
   return refuse("unknown-format");
 }
 
-function openTable(text: string, choices: Choices): ImportResult<Source> {
+function* openTable(
+  text: string,
+  choices: Choices,
+): Steps<ImportResult<Source>> {
   // No table starts with a zero byte, though it passes as UTF-8.
   if (text.slice(0, 2).includes("\0")) return refuse("not-utf8");
-  const rows = readRows(text);
+  const rows = yield* readRows(text);
   if (!rows.ok) return rows;
+  if (isPlainText(rows.value)) return refuse("unknown-format");
   const table = findTable(rows.value, choices.hasHeadings);
   return succeed(
     isOwnTable(table) ? ownSource(table) : tableSource(table, choices),

@@ -112,12 +112,12 @@ function addCustomField(entry: Entry, field: JsonObject): void {
   const label = asText(field.name ?? field.label ?? field.fieldName).trim();
   const value = asText(field.value ?? Object.values(asObject(field.data))[0]);
   if (field.type === "totp") addCode(entry, value);
-  else addField(entry, label, value, customShape(label, field.type));
+  else addField(entry, label, value, customShape(label, asText(field.type)));
 }
 
 /** The app's own flag can hide a field, but cannot show one labelled "PIN". */
-function customShape(label: string, type: unknown): FieldShape {
+function customShape(label: string, type: string): FieldShape {
   const shape = shapeOfLabel(label) ?? TEXT;
-  const isHidden = type === "hidden" || type === 1;
+  const isHidden = type === "hidden" || type === "1";
   return isHidden && !shape.isSecret ? SECRET : shape;
 }

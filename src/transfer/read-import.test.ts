@@ -104,6 +104,13 @@ test("Aegis's JSON keeps each code's settings, and names a kind it cannot make",
   ]);
 });
 
+test.each([`\`\`\`json\n${AEGIS}\n\`\`\`\n`, `// From my phone\n${AEGIS}`])(
+  "JSON that was wrapped on its way is still read as JSON (%#)",
+  (text) => {
+    expect(read(text)).toEqual(read(AEGIS));
+  },
+);
+
 describe("a list of links", () => {
   test("accounts for every line, and never quotes a key", () => {
     const { records, skipped, notices } = read(LINKS);
@@ -149,6 +156,7 @@ test.each([
   ["damaged", "Export it again", bytesOf(BITWARDEN.slice(0, -9))],
   ["damaged", "Row 2", bytesOf('Name,PIN\n"Mum,1234\nDad,5678')],
   ["unknown-format", "as CSV", bytesOf('{"services":[]}')],
+  ["unknown-format", "as CSV", bytesOf("Dear diary\nnetflix hunter2")],
   ["too-large", "20 MB", new Uint8Array(20 * 1024 * 1024 + 1)],
   ["too-many-records", "50,000", bytesOf(`Name\n${"A\n".repeat(50_001)}`)],
 ])("a file refused as %s is told: %s", (reason, remedy, bytes) => {
@@ -159,8 +167,10 @@ test.each([
   });
 });
 
-test("exactly 50,000 records are taken", () => {
-  expect(read(`Name\n${"Mum\n".repeat(50_000)}`).records).toHaveLength(50_000);
+test("exactly 50,000 records are taken, each once", () => {
+  const titles = Array.from({ length: 50_000 }, (_, at) => `Paper ${at}`);
+  const { records } = read(`Name\r\n"${titles.join('"\r\n"')}"`);
+  expect(records.map(({ title }) => title)).toEqual(titles);
 });
 
 describe("no input crashes or hangs a reader", () => {

@@ -27,7 +27,7 @@ export function* readImportInSteps(
   bytes: Uint8Array,
   choices: Choices,
 ): Steps<ImportResult<Reading>> {
-  const source = openSource(bytes, choices);
+  const source = yield* openSource(bytes, choices);
   if (!source.ok) return source;
   const { count, entries, ...facts } = source.value;
   if (count === 0) return refuse("empty");

@@ -1,4 +1,4 @@
-export interface Count {
+interface Count {
   readonly done: number;
   readonly total: number;
 }
@@ -8,6 +8,9 @@ export type Steps<Value> = Generator<Count, Value, void>;
 
 /** How many items go between two pauses. */
 export const STEP_SIZE = 100;
+
+/** For a pause that comes before the items have been counted. */
+export const UNCOUNTED: Count = { done: 0, total: 0 };
 
 export function runAllSteps<Value>(steps: Steps<Value>): Value {
   let step = steps.next();

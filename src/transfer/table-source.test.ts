@@ -127,6 +127,16 @@ describe("a spreadsheet", () => {
     expect(Object.values(hidden)).toContain(value);
   });
 
+  test("hides a NIN that only its row names", () => {
+    const [record] = read(
+      "Document,Reference,Phone\nMum's NIN,12345678901,08031234567",
+    ).records;
+    expect(valuesOf(record)).toEqual({
+      shown: { Phone: "08031234567" },
+      hidden: { Reference: "12345678901" },
+    });
+  });
+
   test("keeps an overlong title or note whole in a field", () => {
     const [title, notes] = ["🚗".repeat(81), "n".repeat(2001)];
     const { records, warnings } = read(`Title,Notes\n${title},${notes}`);
@@ -164,6 +174,21 @@ describe("a spreadsheet", () => {
     expect(valuesOf(records[0]).hidden).toEqual({
       "Column 2": "ada@example.com",
       "Column 3": "hunter2",
+    });
+  });
+
+  test("with a space after each comma does not put it in a password", () => {
+    const { records } = read('Name, Password, Notes\nMail, hunter2,"a, b"');
+    expect(valuesOf(records[0]).hidden).toEqual({ Password: "hunter2" });
+  });
+
+  test("takes its title from the column that the user chooses", () => {
+    const [record] = read("Name,Bank\nAda,Zenith", {
+      roles: { 1: "title" },
+    }).records;
+    expect(record).toMatchObject({
+      title: "Zenith",
+      fields: [{ value: "Ada" }],
     });
   });
 

@@ -1,7 +1,7 @@
 import type { FieldType } from "../rules/model";
 import { countOf } from "../rules/plural";
 import { type AppLayout, layoutOf, SPREADSHEET } from "./app-layouts";
-import { guessColumns } from "./columns";
+import { readColumns } from "./columns";
 import { isFilled, type Row } from "./csv-rows";
 import {
   addCode,
@@ -10,7 +10,12 @@ import {
   dropRepeatedLinks,
   newEntry,
 } from "./entry";
-import { addField, cleanText, joinExpiry } from "./entry-fields";
+import {
+  addField,
+  cleanText,
+  hideIdentityNumbers,
+  joinExpiry,
+} from "./entry-fields";
 import {
   type FieldShape,
   shapeOfLabel,
@@ -50,10 +55,7 @@ type CellReader = (entry: Entry, cell: string) => void;
 /** The one reader for spreadsheets and for every app's CSV: a record a row. */
 export function tableSource(table: Table, choices: Choices): Source {
   const layout = layoutOf(table.headings?.map(keyOf) ?? []);
-  const columns = guessColumns(table, layout).map((column) => ({
-    ...column,
-    role: choices.roles?.[column.index] ?? column.role,
-  }));
+  const columns = readColumns(table, layout, choices);
   const rows = withoutFolderRows(table.body, columns, layout);
   const plans = columns.map((column) => {
     const dates = judgeDates(column, rows);
@@ -73,6 +75,7 @@ export function tableSource(table: Table, choices: Choices): Source {
       if (cell) read(entry, plainCell(cell, layout));
     }
     joinExpiry(entry);
+    hideIdentityNumbers(entry);
     dropRepeatedLinks(entry);
     if (layout === SPREADSHEET) entry.refusal ??= trimmingOf(entry, row, rows);
     return entry;

@@ -30,6 +30,13 @@ interface Candidate {
   readonly couldBeHeadings: boolean;
 }
 
+/** Lines of prose would all become titles, with any secret in them on show. */
+export function isPlainText(rows: readonly Row[]): boolean {
+  const first = rows[0]?.cells[0];
+  if (first === undefined || isKnownHeading(first)) return false;
+  return rows.every(({ cells }) => cells.length === 1);
+}
+
 /** `hasHeadings` is the user's word, where they have given it. */
 export function findTable(rows: readonly Row[], hasHeadings?: boolean): Table {
   const found = headingIndex(rows.slice(0, ROWS_TO_JUDGE).map(judgeRow));

@@ -97,6 +97,6 @@ test("a batch of Google Authenticator's transfer codes is scanned", async ({
   await show("HMRC", 0);
   await app.press("Import 2 records", "Done");
   await app.openTab("Codes");
-  await expect(app.text("Paystack")).toBeVisible();
-  await expect(app.text("HMRC")).toBeVisible();
+  await expect(app.text("Paystack · ada")).toBeVisible();
+  await expect(app.text("HMRC · ada")).toBeVisible();
 });

@@ -86,7 +86,7 @@ export function ExportScreen({ navigation }: ScreenProps<"Export">): ReactNode {
         <Group>
           <Row icon="attach" title="Attachments" />
           <Row icon="timer" title="One-time code keys" />
-          <Row icon="people" title="Whose record each is" />
+          <Row icon="people" title="Who each record belongs to" />
           <Row icon="time" title="History and deleted records" />
         </Group>
       </Section>

@@ -4,7 +4,12 @@ import { countOf } from "../../rules/plural";
 import type { Remark } from "../../transfer/import-model";
 import { Group } from "../../ui/Group";
 import { Row, type RowContent } from "../../ui/Row";
-import { itemsOf, type Outcome, OUTCOME_NAMES } from "./outcomes-model";
+import {
+  itemsOf,
+  newCategoriesLine,
+  type Outcome,
+  OUTCOME_NAMES,
+} from "./outcomes-model";
 import type { Preview } from "./useImport";
 
 export interface OutcomeRowsProps {
@@ -34,7 +39,10 @@ export function OutcomeRows({ preview, onList }: OutcomeRowsProps): ReactNode {
 
   return (
     <Group>
-      {row("new", "record", { icon: "add-circle" })}
+      {row("new", "record", {
+        icon: "add-circle",
+        detail: newCategoriesLine(preview),
+      })}
       {row("held", "record", { icon: "checkmark-circle" })}
       {row("skipped", "entry", { icon: "close-circle", ...firstOf(skipped) })}
       {warnings.length > 0 &&

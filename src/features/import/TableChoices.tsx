@@ -28,25 +28,21 @@ interface RoleOption {
 const ROLES: readonly RoleOption[] = [
   { role: "title", label: "Title" },
   { role: "category", label: "Category" },
+  { role: "notes", label: "Notes" },
+  { role: "link", label: "Link" },
+  { role: "code", label: "Code key", detail: "Makes one-time codes" },
+  { role: "skip", label: "Skipped", detail: "Left out of the import" },
   ...FIELD_TYPES.map((type) => ({
     role: type,
     label: FIELD_TYPE_NAMES[type],
     ...(isSecretField({ type }) && { detail: "Hidden until you tap the eye" }),
   })),
-  { role: "notes", label: "Notes" },
-  { role: "link", label: "Link" },
-  { role: "code", label: "Code key", detail: "Makes one-time codes" },
-  {
-    role: "kind",
-    label: "Kind of item",
-    detail: "Login, card or passport, say",
-  },
+  { role: "kind", label: "Kind of item", detail: "Such as login or card" },
   {
     role: "fields",
     label: "Several fields",
-    detail: "One “Label: value” a line",
+    detail: "A label and value a line",
   },
-  { role: "skip", label: "Skipped", detail: "Left out of the import" },
 ];
 
 interface Props {

@@ -1,5 +1,6 @@
 import type { VaultRecord } from "../../rules/model";
 import { countOf } from "../../rules/plural";
+import { UNSORTED } from "../../transfer/categories";
 import type { Remark } from "../../transfer/import-model";
 import { MOST_NEW_CATEGORIES } from "../../transfer/plan-import";
 import type { Preview } from "./useImport";
@@ -43,18 +44,16 @@ export function contentsLine(record: VaultRecord): string {
   return listOf(parts) || "Title only";
 }
 
-export function noticesOf({ plan, reading }: Preview): string[] {
-  const notices = [...reading.notices];
-  const added = plan.categories.map(({ name }) => name);
-  if (added.length > 0) {
-    notices.push(
-      `Adds ${countOf(added.length, "category")}: ${listOf(added)}.`,
-    );
-  }
-  if (plan.unfiled > 0) {
-    notices.push(
-      `The file has over ${MOST_NEW_CATEGORIES} folders. Imported takes the ${countOf(plan.unfiled, "record")} from the rest.`,
-    );
-  }
-  return notices;
+export function newCategoriesLine({ plan }: Preview): string | null {
+  const names = plan.categories.map(({ name }) => name);
+  if (names.length === 0) return null;
+  return `With ${countOf(names.length, "new category")}: ${listOf(names)}`;
+}
+
+export function noticesOf({ plan, reading }: Preview): readonly string[] {
+  if (plan.unfiled === 0) return reading.notices;
+  return [
+    ...reading.notices,
+    `The file has over ${MOST_NEW_CATEGORIES} folders, so “${UNSORTED}” takes the other ${countOf(plan.unfiled, "record")}.`,
+  ];
 }
