@@ -1,6 +1,8 @@
 /** `MM/YY` or `MM/20YY`, with all the text since the digit before it. */
 const DATE = /(\D*)(?<![\d/])(0[1-9]|1[0-2])\/(?:20)?(\d\d)(?![\d/])/g;
-const LABEL = /(FROM|SINCE|START|ISSUED)|THRU|EXP|UNTIL|END/i;
+/** Captures a start label, but not the same word in a sentence. */
+const LABEL =
+  /(SINCE\W*$|(?:FROM|START|ISSUED?)(?=\W*(?:$|VALID|GOOD|THRU|EXP|UNTIL|END|DATE|MONTH)))|THRU|EXP|UNTIL|END/i;
 /** Without a label, `08-29` could be part of a sort code. */
 const LABELLED_WITHOUT_SLASH =
   /((?:THRU|EXP|UNTIL|END)\D{0,12}\d\d)[-.](?=\d{2,4}(?![\d.-]))/gi;

@@ -18,7 +18,7 @@ const MOST_GROUPS = 19;
 /** Small marks are dust or separators. Larger ones may stand for a digit. */
 const WORD = /[^\s.,:;'"`‘’·•~_–-]+/g;
 const PHONE_OR_ACCOUNT =
-  /(?:\+|\b(?:CALL|TEL|PHONE|ACCOUNT|ACCT?|A\/C|IBAN)\b\D{0,12})\d[\d ()-]*/gi;
+  /(?:\+|\b(?:CALL|TEL|PHONE|ACCOUNT|ACCT?|A\/C|IBAN)\b\D{0,12})(?!\d{4} \d{4} \d{4})\d[\d ()-]*/gi;
 const DATE = /(?<!\d)\d\d\/(?:20)?\d\d(?!\d)/g;
 /** Five full groups are too many for a card, and any four of them a guess. */
 const TOO_LONG = /\b\d{4}(?:[ -]\d{4}){4,}\b/g;

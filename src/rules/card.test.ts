@@ -64,6 +64,8 @@ describe("readCardText", () => {
     ["05/26-04/30", "04/30"],
     ["VALID THRU 04/30 VALID FROM 05/26", "04/30"],
     ["GOOD THRU I2/3O", "12/30"],
+    ["Issued by Example Bank under licence from Visa 04/30", "04/30"],
+    ["MEMBER SINCE 03/19", null],
     ["VALID FROM 05/26", null],
     ["VALID FROM 05/26 VALID THRU 0?/30", null],
     ["VALID THRU 13/29", null],

@@ -1,6 +1,6 @@
 // Characters that text recognition confuses, paired by position.
-const LETTERS = "OIZSGBoQDl|b";
-const DIGITS = "012568000116";
+const LETTERS = "OIZSGBoQDLl|b";
+const DIGITS = "0125680001116";
 
 function swap(text: string, from: string, to: string): string {
   return Array.from(text, (each) => to[from.indexOf(each)] ?? each).join("");

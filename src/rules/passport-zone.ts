@@ -12,7 +12,14 @@ interface Layout {
 }
 
 const NUMBER_LENGTH = 9;
-const DATE = "[0-9OIZSGBDQ]{7}";
+/** The check digit cannot tell G from 6 or L from 1. A known shape can. */
+const NUMBER_SHAPES: Readonly<Record<string, RegExp>> = {
+  NGA: /^[A-Z]\d{8}$/,
+  GBR: /^\d{9}$/,
+};
+/** Most other states keep letters to the first two places. */
+const LETTERS_ANYWHERE = new Set(["D", "NLD", "FRA", "CHE", "KOR"]);
+const DATE = "[0-9OIZSGBDQL]{7}";
 const LIFE = `${DATE}.${DATE}`;
 const DATA_LINE = new RegExp(`^.{13}${LIFE}.`);
 const DATES = new RegExp(`(?<=^|^.{13})${LIFE}`);
@@ -20,7 +27,7 @@ const TWO_LINES = { nameLine: 0, number: { line: 1, start: 0 } };
 
 /** A passport, then the two sizes of identity card. */
 const LAYOUTS: readonly Layout[] = [
-  { ...TWO_LINES, width: 44, lines: [/^P.{5,}</, DATA_LINE] },
+  { ...TWO_LINES, width: 44, lines: [/^P(?=.*<).{6}/, DATA_LINE] },
   { ...TWO_LINES, width: 36, lines: [/^[ACI].{5,}</, DATA_LINE] },
   {
     width: 30,
@@ -31,7 +38,8 @@ const LAYOUTS: readonly Layout[] = [
 ];
 
 function clean(line: string): string {
-  return line
+  const amongCapitals = /[A-Z]/.test(line) ? line.replace(/[l|]/g, "I") : line;
+  return amongCapitals
     .toUpperCase()
     .replace(/[«≪]/g, "<<")
     .replace(/[‹＜〈([{]/g, "<")
@@ -40,10 +48,13 @@ function clean(line: string): string {
 
 /** Drops what follows the names, where fillers are often read as letters. */
 function endAtNames(line: string): string {
-  const head = line.slice(0, 5);
-  const [surname = "", given = ""] = line.slice(5).split("<<");
-  const names = `${surname}<<${given.startsWith("<") ? "" : given}`;
-  return `${head}${names.replace(/([KLC])\1{2}.*/, "")}<`;
+  const aligned = line.replace(/^(.)<+/, "$1<");
+  const names = aligned
+    .slice(5)
+    .replace(/(?:<{4}|([KLC])\1{2}).*/, "")
+    .replace(/<[<KLC]*$/, "");
+  const [surname = "", ...given] = names.split(/<<+/);
+  return `${aligned.slice(0, 5)}${surname}<<${given.join("<")}<`;
 }
 
 /** Recognition miscounts long runs of fillers, so the last run gives way. */
@@ -70,17 +81,14 @@ function withNumericEnd(zone: Zone): Zone {
  * was meant. Digits come first, since two Os can cancel out in the check digit.
  */
 function numberReadings(number: string, state: string): string[] {
-  const withDigitsFrom = (index: number): string =>
-    number.slice(0, index) + asDigits(number.slice(index));
-  const nigerian = asLetters(number.charAt(0)) + asDigits(number.slice(1));
-  if (state === "NGA" && /^[A-Z]\d{8}$/.test(nigerian)) {
-    return [nigerian, number];
-  }
-  return [
-    number.replace(/[OI]/g, asDigits),
-    number,
-    ...[2, 1, 0].map(withDigitsFrom).filter((each) => /^..\d+<*$/.test(each)),
-  ];
+  const lettered = asLetters(number.charAt(0)) + asDigits(number.slice(1));
+  const shaped = [lettered, asDigits(number)].find((each) =>
+    NUMBER_SHAPES[state]?.test(each),
+  );
+  if (shaped) return [shaped, number];
+  const serial = number.slice(0, 2) + asDigits(number.slice(2));
+  const isSerial = /^..\d+<*$/.test(serial) && !LETTERS_ANYWHERE.has(state);
+  return [(isSerial ? serial : number).replace(/[OI]/g, asDigits), number];
 }
 
 /** Taken from the text, because the parser drops a state it does not list. */

@@ -36,6 +36,12 @@ describe("readPassportText", () => {
       DATA.replace("8803090F3305201", "B8O3090F33OSZ0I"),
     ],
     ["D and Q for zero", NAMES, DATA.replace("8803090", "88D3Q90")],
+    [
+      "an l for 1, which the check cannot catch",
+      NAMES,
+      DATA.replace("177", "l77"),
+    ],
+    ["single fillers read as double", NAMES.replace(/<(?=[A-Z])/g, "«"), DATA],
     ["an O in the number", NAMES, DATA.replace("B00", "BO0")],
     [
       "two Os that cancel out in the check",

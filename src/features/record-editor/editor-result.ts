@@ -15,7 +15,7 @@ export function isOtpUri(text: string): boolean {
   return text.includes(":");
 }
 
-export function otpOf({ otpKey, record, stored }: EditorState): OtpSettings {
+function otpOf({ otpKey, record, stored }: EditorState): OtpSettings {
   if (!otpKey) return NO_OTP;
   const { otpDigits, otpPeriod, otpAlgorithm } = record;
   if (otpKey === stored?.otpSecret)
