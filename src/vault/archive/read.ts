@@ -12,6 +12,7 @@ import {
 } from "./contents";
 import { createCounter, type Counter } from "./counter";
 import { readHeader, unlockHeader } from "./header";
+import { overlap } from "./overlap";
 import { createPieceReader, KIND, type PieceReader } from "./pieces";
 import { parseFacts, parseList, type Lists } from "./shapes";
 
@@ -113,26 +114,47 @@ async function readBodies(
     (most, { sizeBytes }) => Math.max(most, sizeBytes),
     0,
   );
-  const body = new Uint8Array(onAttachment ? largest : 0);
+  // Two buffers take turns: one is filled while the other is handed out.
+  const buffers = onAttachment
+    ? [new Uint8Array(largest), new Uint8Array(largest)]
+    : [];
   let missing = 0;
+  const read = await overlap(
+    attachments,
+    async (attachment, index) => {
+      const body = await readBody(
+        pieces,
+        attachment,
+        count,
+        buffers[index % 2],
+      );
+      return (await count(body.ok ? 1 : 0)) ? body : fail("cancelled");
+    },
+    async (body, attachment) => {
+      if (body === "missing") missing += 1;
+      else if (body) await onAttachment?.(attachment, body);
+      return DONE;
+    },
+  );
+  return read.ok ? succeed(missing) : read;
+}
 
-  for (const attachment of attachments) {
-    if ((await pieces.take(KIND.missing)) === null) {
-      let filled = 0;
-      while (filled < attachment.sizeBytes) {
-        const plain = await pieces.take(KIND.body);
-        if (plain === null || filled + plain.length > attachment.sizeBytes) {
-          return fail("damaged");
-        }
-        if (onAttachment) body.set(plain, filled);
-        filled += plain.length;
-        if (!(await count(0))) return fail("cancelled");
-      }
-      await onAttachment?.(attachment, body.subarray(0, filled));
-    } else {
-      missing += 1;
-    }
-    if (!(await count(1))) return fail("cancelled");
+/** Without a buffer, the body is checked and not kept. */
+async function readBody(
+  pieces: PieceReader,
+  { sizeBytes }: Attachment,
+  count: Counter,
+  buffer: Uint8Array | undefined,
+): Reading<Uint8Array | "missing" | undefined> {
+  if ((await pieces.take(KIND.missing)) !== null) return succeed("missing");
+  let filled = 0;
+  while (filled < sizeBytes) {
+    const plain = await pieces.take(KIND.body);
+    if (plain === null || filled + plain.length > sizeBytes)
+      return fail("damaged");
+    buffer?.set(plain, filled);
+    filled += plain.length;
+    if (!(await count(0))) return fail("cancelled");
   }
-  return succeed(missing);
+  return succeed(buffer?.subarray(0, sizeBytes));
 }

@@ -1,6 +1,6 @@
 import { clean, utf8ToBytes } from "@noble/hashes/utils.js";
 
-import { fail, succeed, type Result } from "../../ports/result";
+import { DONE, fail, succeed, type Result } from "../../ports/result";
 import type { ByteSink } from "../../ports/storage";
 import type { NativeBytes } from "../../ports/system";
 import type { Attachment, Phrase } from "../../rules/model";
@@ -8,6 +8,7 @@ import type { BackupSummary, Job } from "../api";
 import { attachmentsOf, summaryOf, type ArchiveContents } from "./contents";
 import { createCounter, type Counter } from "./counter";
 import { createHeader } from "./header";
+import { overlap } from "./overlap";
 import { createPieceWriter, KIND, type PieceWriter } from "./pieces";
 import type { FactsPiece, Lists } from "./shapes";
 
@@ -75,7 +76,10 @@ function* listPieces(
   }
 }
 
-/** Gives how many attachments could not be read. */
+/**
+ * Reads each attachment while the one before it is written. Gives how many
+ * could not be read.
+ */
 async function writeBodies(
   pieces: PieceWriter,
   attachments: readonly Attachment[],
@@ -83,18 +87,23 @@ async function writeBodies(
   read: ReadAttachment | undefined,
 ): Promise<Result<number, "cancelled">> {
   let missing = 0;
-  for (const attachment of attachments) {
-    const body = await read?.(attachment);
-    if (body?.length === attachment.sizeBytes) {
-      for (let at = 0; at < body.length; at += BODY_PIECE_BYTES) {
+  const written = await overlap(
+    attachments,
+    async (attachment) => {
+      const body = await read?.(attachment);
+      return succeed(body?.length === attachment.sizeBytes ? body : null);
+    },
+    async (body) => {
+      if (body === null) {
+        missing += 1;
+        await pieces.add(KIND.missing);
+      }
+      for (let at = 0; body && at < body.length; at += BODY_PIECE_BYTES) {
         if (!(await count(0))) return fail("cancelled");
         await pieces.add(KIND.body, body.subarray(at, at + BODY_PIECE_BYTES));
       }
-    } else {
-      missing += 1;
-      await pieces.add(KIND.missing);
-    }
-    if (!(await count(1))) return fail("cancelled");
-  }
-  return succeed(missing);
+      return (await count(1)) ? DONE : fail("cancelled");
+    },
+  );
+  return written.ok ? succeed(missing) : written;
 }
