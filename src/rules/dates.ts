@@ -5,8 +5,8 @@ import { countOf } from "./plural";
 // A day is `YYYY-MM-DD` and a moment is `YYYY-MM-DDTHH:mm`. Neither has a zone,
 // so neither shifts when the phone travels, and both sort as text.
 
-export const DAY_FORMAT = "YYYY-MM-DD";
-export const MOMENT_FORMAT = "YYYY-MM-DDTHH:mm";
+const DAY_FORMAT = "YYYY-MM-DD";
+const MOMENT_FORMAT = "YYYY-MM-DDTHH:mm";
 
 const DAY_IN_WORDS = "D MMM YYYY";
 const DAY_SHAPE = /^[1-9]\d{3}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;

@@ -17,7 +17,7 @@ export interface OtpSetup {
 
 type OtpReason = "invalid-key" | "unsupported-type" | "unsupported-settings";
 
-export interface OtpFailure extends Failure<OtpReason> {
+interface OtpFailure extends Failure<OtpReason> {
   readonly message: string;
 }
 

@@ -1,7 +1,6 @@
 import type { RecordSeed } from "../../dev/seed";
 import { expect, test } from "./support/test";
-
-const DAY = 86_400_000;
+import { DAY } from "./support/time";
 
 const METER: RecordSeed = {
   title: "Home meter",
@@ -53,6 +52,8 @@ test("search finds titles, labels, numbers and names, but no secret", async ({
   }
 
   await app.press("Clear search");
+  await app.openTab("Codes");
+  await app.openTab("Home");
   await expect(app.button("Electricity, 1 record")).toBeVisible();
   await search.pressSequentially("22233344455");
   await expect(search).toBeFocused();
@@ -118,4 +119,38 @@ test("the Codes tab draws only the codes in view, and keeps them live", async ({
 
   await page.clock.setFixedTime(1_800_000_030_000);
   await expect(app.row("Service 200")).not.toContainText("309 848");
+});
+
+test("Home offers to repair a damaged page, and its records return", async ({
+  app,
+  page,
+}) => {
+  await app.start([METER, BANK]);
+  await app.phone.control("lock");
+  await page.evaluate(async () => {
+    const opening = indexedDB.open("papertin");
+    await new Promise((done) => opening.addEventListener("success", done));
+    const rows = opening.result
+      .transaction("entries", "readwrite")
+      .objectStore("entries");
+    const keys = rows.getAllKeys();
+    keys.addEventListener("success", () => {
+      for (const key of keys.result) {
+        if (typeof key === "string" && key.includes("/page/"))
+          rows.put("AAAA", key);
+      }
+    });
+    await new Promise((done) =>
+      rows.transaction.addEventListener("complete", done),
+    );
+  });
+
+  await app.launch();
+  await app.unlock();
+  await expect(app.role("alert")).toContainText("could not be read");
+  await expect(app.text("No records yet — add your first")).toBeHidden();
+  await app.press("Repair");
+  await expect(app.text("2 records brought back")).toBeVisible();
+  await expect(app.button("Electricity, 1 record")).toBeVisible();
+  await expect(app.button("Repair")).toBeHidden();
 });

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 
 import { countOf } from "../../rules/plural";
-import { useOpenVault, useSelected } from "../../session/context";
+import { useOpenVault } from "../../session/context";
 import { editFailureText } from "../../session/failure-text";
 import { useRouter } from "../../session/useRouter";
 import { Notice } from "../../ui/Notice";
@@ -12,7 +12,6 @@ export function DamageNotice(): ReactNode {
   const vault = useOpenVault();
   const router = useRouter();
   const toast = useToast();
-  const isDamaged = useSelected(({ damagedPages }) => damagedPages > 0);
   const [step, setStep] = useState<"offer" | "repairing" | "no-copy">("offer");
 
   async function repair(): Promise<void> {
@@ -24,7 +23,6 @@ export function DamageNotice(): ReactNode {
     else toast(editFailureText(result.reason));
   }
 
-  if (!isDamaged) return null;
   if (step === "no-copy") {
     return (
       <Notice

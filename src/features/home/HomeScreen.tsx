@@ -23,6 +23,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactNode {
   const vault = useVault();
   const guard = useEditGuard();
   const count = useSelected(({ records }) => records.length);
+  const isDamaged = useSelected(({ damagedPages }) => damagedPages > 0);
   const addRecord = (): void =>
     guard(() => navigation.navigate("RecordEditor", {}));
 
@@ -51,8 +52,8 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactNode {
       }
     >
       <Searchable>
-        <DamageNotice />
-        {count === 0 && (
+        {isDamaged && <DamageNotice />}
+        {count === 0 && !isDamaged && (
           <EmptyState
             text="No records yet — add your first"
             action={{ label: "Add record", onPress: addRecord }}
