@@ -12,29 +12,22 @@ const NEEDS_BABEL = [
   "standard-navigation",
 ];
 
-function projectFor(platform, testMatch) {
-  const caller = { name: "metro", bundler: "jest", platform };
-  return {
-    roots: ["<rootDir>/test/phone"],
-    testMatch: [testMatch],
-    transform: {
-      "\\.[jt]sx?$": ["babel-jest", { presets: ["expo"], caller }],
-    },
-  };
-}
+const roots = ["<rootDir>/test/phone"];
 
 /** Jest runs what concerns the phone builds. Vitest runs everything else. */
 module.exports = {
+  maxWorkers: 2,
   testTimeout: 600_000,
   projects: [
     ...["ios", "android"].map((platform) => ({
-      ...projectFor(platform, "**/*.phone.ts?(x)"),
+      roots,
       preset: `jest-expo/${platform}`,
+      testMatch: ["**/*.phone.ts?(x)"],
       setupFilesAfterEnv: ["<rootDir>/test/phone/fakes/install.ts"],
       transformIgnorePatterns: [
         `/node_modules/(?!(${NEEDS_BABEL.join("|")})/)`,
       ],
     })),
-    { ...projectFor("node", "**/*.release.ts"), displayName: "Release" },
+    { roots, displayName: "Release", testMatch: ["**/*.release.ts"] },
   ],
 };

@@ -29,7 +29,7 @@ export function startDevice(): Omit<Ports, "billing"> {
   installWebCrypto();
   void preventAutoHideAsync();
   // The files are sealed, so a failure here must not keep their owner out.
-  excludeFromSystemBackup().catch(console.warn);
+  void excludeFromSystemBackup();
 
   return {
     rows,

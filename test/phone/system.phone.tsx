@@ -109,10 +109,10 @@ function Themed({ children }: { children: ReactNode }): ReactNode {
 
 describe("date picker", () => {
   const CHOSEN = new Date(2028, 1, 29, 23, 30);
-  const CASES = [
+  const CASES: ["date" | "time", string, string][] = [
     ["date", "2027-03-28", "2028-02-29"],
     ["time", "09:00", "23:30"],
-  ] as const;
+  ];
 
   function picker(mode: "date" | "time", value: string, onPick = jest.fn()) {
     const props = { mode, value, onPick, onCancel: jest.fn() };
