@@ -23,7 +23,7 @@ export function Panel(props: PanelProps): ReactNode {
             <Stack gap="xs">
               <Text variant="title">Dev panel</Text>
               <Text variant="small" tone="third">
-                Plays the phone around the app. It does not ship.
+                Plays the phone around the app. It never ships.
               </Text>
             </Stack>
             <SampleSection {...props} />

@@ -51,12 +51,23 @@ function inkOf(picture: ImageBitmap, width: number): OffscreenCanvas {
   return pen.canvas;
 }
 
-/** No one treatment suits every picture, so frames take them in turn. */
-function treated(picture: ImageBitmap, frame: number): OffscreenCanvas {
-  const width = 1000 + (frame % 4) * 200;
-  return frame % 3 === 2
-    ? redrawn(picture, width).canvas
-    : inkOf(picture, width);
+function greyOf(picture: ImageBitmap, width: number): OffscreenCanvas {
+  return redrawn(picture, width).canvas;
+}
+
+const TREATMENTS = {
+  card: { usual: inkOf, other: greyOf },
+  passport: { usual: greyOf, other: inkOf },
+};
+
+/** No one treatment or size suits every picture, so frames take them in turn. */
+function treated(
+  picture: ImageBitmap,
+  reads: keyof typeof TREATMENTS,
+  frame: number,
+): OffscreenCanvas {
+  const treat = TREATMENTS[reads][frame % 3 === 2 ? "other" : "usual"];
+  return treat(picture, 1000 + (frame % 4) * 200);
 }
 
 export const readFrame: FrameReader = async (view, reads) => {
@@ -67,7 +78,7 @@ export const readFrame: FrameReader = async (view, reads) => {
   });
   const shot = await fetch((await view.takePictureAsync()).uri);
   const picture = await createImageBitmap(await shot.blob());
-  const page = treated(picture, framesRead);
+  const page = treated(picture, reads, framesRead);
   picture.close();
   framesRead += 1;
 

@@ -73,13 +73,14 @@ export class Phone {
     await this.page.context().grantPermissions(["camera"]);
     await this.page.evaluate(async (bytes) => {
       const picture = await createImageBitmap(new Blob([bytes]));
+      const isFirst = window.cameraScene === undefined;
       const canvas = (window.cameraScene ??= document.createElement("canvas"));
       const pen = canvas.getContext("2d");
       canvas.width = picture.width;
       canvas.height = picture.height;
       pen?.drawImage(picture, 0, 0);
       // A canvas sends a frame only when it is drawn on.
-      setInterval(() => pen?.drawImage(canvas, 0, 0), 200);
+      if (isFirst) setInterval(() => pen?.drawImage(canvas, 0, 0), 200);
       navigator.mediaDevices.getUserMedia = async () => canvas.captureStream();
     }, new Uint8Array(png));
   }
