@@ -17,7 +17,7 @@ export interface Camera {
   readonly Preview: ComponentType<CameraProps>;
 }
 
-export interface PdfPageProps {
+interface PdfPageProps {
   /** Counts from 0. */
   readonly index: number;
   readonly width: number;
