@@ -6,9 +6,9 @@ import type {
   RecordVersion,
   VaultRecord,
 } from "../../rules/model";
-import type { BackupSummary, BinnedRecord } from "../api";
+import type { BackupSummary, BinnedRecord, Snapshot } from "../api";
 
-export interface ArchivedBinEntry extends BinnedRecord {
+interface ArchivedBinEntry extends BinnedRecord {
   /** The record's category as it was, in case that is deleted too. */
   readonly category: Category | null;
 }
@@ -53,7 +53,7 @@ export type ArchiveFailure =
 export function attachmentsOf({
   records,
   bin,
-}: Pick<ArchiveContents, "records" | "bin">): Attachment[] {
+}: Pick<Snapshot, "records" | "bin">): Attachment[] {
   return [
     ...records.flatMap((record) => record.attachments),
     ...bin.flatMap((entry) => entry.record.attachments),
