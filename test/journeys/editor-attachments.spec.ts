@@ -56,7 +56,6 @@ test("each unusable file is refused with its own reason", async ({ app }) => {
     [Buffer.concat([letter], 20 * 1024 * 1024 + 1), /The limit is 20 MB/],
     [Buffer.from("Plain text"), /Choose a PDF, JPEG or PNG/],
     [letter.subarray(0, 40), /File damaged or unreadable/],
-    [await lockedPdf(), /password-protected/],
   ];
   await app.start();
   await app.press("New record");
@@ -65,6 +64,22 @@ test("each unusable file is refused with its own reason", async ({ app }) => {
     await expect(app.text(reason)).toBeInViewport();
   }
   await expect(app.text("Scan.pdf")).toBeHidden();
+});
+
+test("a password-protected PDF is kept, and can be shared to open it", async ({
+  app,
+}) => {
+  const statement = await lockedPdf();
+  await app.start();
+  await app.press("New record");
+  await app.fill({ Title: "Statement" });
+  await attach(app, "May.pdf", statement);
+  await expect(app.text(/^Attached. It is password-protected/)).toBeVisible();
+  await app.save();
+  await app.row("May.pdf").click();
+  await expect(app.heading("This PDF is password-protected")).toBeVisible();
+  const shared = await app.phone.receive(() => app.press("Share attachment"));
+  expect(shared.buffer).toEqual(Buffer.from(statement));
 });
 
 test("only the files of a saved edit stay on the phone", async ({ app }) => {

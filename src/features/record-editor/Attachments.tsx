@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 
+import { AttachmentRow } from "../../parts/AttachmentRow";
 import type { Pickers } from "../../ports/documents";
-import { formatSize } from "../../rules/attachment";
 import { usePorts } from "../../session/context";
 import { Group } from "../../ui/Group";
 import { IconButton } from "../../ui/IconButton";
@@ -19,18 +19,20 @@ export function Attachments(): ReactNode {
   return (
     <Section label="Attachments">
       <Group>
-        {attachments.map(({ id, kind, fileName, sizeBytes }) => (
-          <Row
-            key={id}
-            icon={kind === "pdf" ? "document-text" : "image"}
-            title={fileName}
-            detail={formatSize(sizeBytes)}
+        {attachments.map((attachment) => (
+          <AttachmentRow
+            key={attachment.id}
+            attachment={attachment}
             trailing={
               <IconButton
                 icon="trash"
                 label={`Remove ${fileName}`}
                 onPress={() =>
-                  dispatch({ kind: "remove", from: "attachments", id })
+                  dispatch({
+                    kind: "remove",
+                    from: "attachments",
+                    id: attachment.id,
+                  })
                 }
               />
             }

@@ -22,7 +22,8 @@ async function outcomeOf(
       : Promise.resolve(Buffer.from(content, "latin1"));
   const read = await readPicked({ size, bytes, discard }, lockedPdfs);
   expect(discard).toHaveBeenCalledOnce();
-  return read.ok ? "accepted" : read.reason;
+  if (!read.ok) return read.reason;
+  return read.value.needsPassword ? "password-protected" : "accepted";
 }
 
 describe("readPicked, which always discards the picker's copy", () => {

@@ -1,13 +1,15 @@
 import type { PickedFile } from "../../ports/documents";
-import { DONE, fail, type Result, succeed } from "../../ports/result";
+import { fail, type Result, succeed } from "../../ports/result";
 import type { PdfReader } from "../../ports/views";
 import { ATTACHMENT_MAX_BYTES, fileTypeOf } from "../../rules/attachment";
 
-export type FileRefusal =
-  | "file-too-large"
-  | "wrong-type"
-  | "damaged"
-  | "password-protected";
+export type FileRefusal = "file-too-large" | "wrong-type" | "damaged";
+
+interface Attachable {
+  readonly bytes: Uint8Array;
+  /** Bank statements often do, and are still worth keeping. */
+  readonly needsPassword: boolean;
+}
 
 const JPEG_END = [0xff, 0xd9];
 const PNG_END = Array.from("IEND", (letter) => letter.charCodeAt(0));
@@ -25,34 +27,32 @@ function holds(bytes: Uint8Array, marker: readonly number[]): boolean {
 async function check(
   bytes: Uint8Array,
   pdf: PdfReader,
-): Promise<Result<void, FileRefusal>> {
+): Promise<Result<Attachable, FileRefusal>> {
   if (bytes.length > ATTACHMENT_MAX_BYTES) return fail("file-too-large");
   const type = fileTypeOf(bytes);
   if (type === null) return fail(bytes.length === 0 ? "damaged" : "wrong-type");
   if (type.kind === "image") {
     return holds(bytes, type.extension === "png" ? PNG_END : JPEG_END)
-      ? DONE
+      ? succeed({ bytes, needsPassword: false })
       : fail("damaged");
   }
   const opened = await pdf.open(bytes);
-  if (!opened.ok) return opened;
-  await opened.value.close();
-  return DONE;
+  if (opened.ok) await opened.value.close();
+  else if (opened.reason === "damaged") return fail("damaged");
+  return succeed({ bytes, needsPassword: !opened.ok });
 }
 
 /**
- * Refuses a file that could not be shown later, while the user still has the
- * original. The picker's plaintext copy is deleted whatever the outcome.
+ * Refuses a damaged file now, while the user still has the original. The
+ * picker's plaintext copy is deleted whatever the outcome.
  */
 export async function readPicked(
   file: Omit<PickedFile, "name" | "open">,
   pdf: PdfReader,
-): Promise<Result<Uint8Array, FileRefusal>> {
+): Promise<Result<Attachable, FileRefusal>> {
   try {
     if ((file.size ?? 0) > ATTACHMENT_MAX_BYTES) return fail("file-too-large");
-    const bytes = await file.bytes();
-    const checked = await check(bytes, pdf);
-    return checked.ok ? succeed(bytes) : checked;
+    return await check(await file.bytes(), pdf);
   } catch {
     return fail("damaged");
   } finally {

@@ -6,6 +6,7 @@ import { ATTACHMENT_MAX_BYTES, formatSize } from "../../rules/attachment";
 import { useOpenVault, usePorts } from "../../session/context";
 import { editFailureText } from "../../session/failure-text";
 import { useRouter } from "../../session/useRouter";
+import { useToast } from "../../ui/useToast";
 import type { EditFailure } from "../../vault/api";
 import { useEditor } from "./editor-context";
 import { type FileRefusal, readPicked } from "./read-picked";
@@ -25,8 +26,6 @@ export function refusalText(refusal: Refusal): string {
     case "damaged":
     case "unreadable":
       return "File damaged or unreadable";
-    case "password-protected":
-      return "That PDF is password-protected. Attach a copy without the password.";
     case "permission-refused":
       return "Camera access is off. Allow it in settings to take a photo.";
     default:
@@ -45,6 +44,7 @@ export function useAttach(beforePicking: () => Promise<void>): Attaching {
   const { pickers, pdf } = usePorts();
   const vault = useOpenVault();
   const router = useRouter();
+  const toast = useToast();
   const [refusal, setRefusal] = useState<Refusal | null>(null);
 
   async function take(file: PickedFile): Promise<Result<void, Refusal>> {
@@ -52,9 +52,11 @@ export function useAttach(beforePicking: () => Promise<void>): Attaching {
     if (!read.ok) return read;
     // An edit that was cancelled meanwhile must leave no file.
     if (!router.isFocused()) return DONE;
-    const sealed = await vault.sealAttachment(file.name, read.value);
+    const sealed = await vault.sealAttachment(file.name, read.value.bytes);
     if (!sealed.ok) return sealed;
     dispatch({ kind: "attach", attachment: sealed.value });
+    if (read.value.needsPassword)
+      toast("Attached. It is password-protected, so share it to open it.");
     return DONE;
   }
 

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 
-import { formatSize } from "../../rules/attachment";
+import { AlertsOffNotice } from "../../parts/AlertsOffNotice";
+import { AttachmentRow } from "../../parts/AttachmentRow";
 import { formatMoment, momentAt } from "../../rules/dates";
 import { linkHost } from "../../rules/link";
 import type { Reminder, VaultRecord } from "../../rules/model";
@@ -23,16 +24,14 @@ export function AttachmentsSection({ record }: Props): ReactNode {
   return (
     <Section label="Attachments">
       <Group>
-        {record.attachments.map(({ id, kind, fileName, sizeBytes }) => (
-          <Row
-            key={id}
-            icon={kind === "pdf" ? "document-text" : "image"}
-            title={fileName}
-            detail={`${kind === "pdf" ? "PDF" : "Photo"} · ${formatSize(sizeBytes)}`}
+        {record.attachments.map((attachment) => (
+          <AttachmentRow
+            key={attachment.id}
+            attachment={attachment}
             onPress={() =>
               router.navigate("Attachment", {
                 recordId: record.id,
-                attachmentId: id,
+                attachmentId: attachment.id,
               })
             }
           />
@@ -80,6 +79,7 @@ export function RemindersSection({ record }: Props): ReactNode {
           />
         ))}
       </Group>
+      <AlertsOffNotice />
     </Section>
   );
 }
