@@ -43,7 +43,7 @@ export function PinPad({
         <Stack gap="xl" align="center">
           <Stack gap="lg" align="center">
             {showsLogo && !isShort && <Logo size={48} />}
-            <Text role="heading" variant="title" align="center">
+            <Text role="heading" variant="title" tabular align="center">
               {prompt}
             </Text>
           </Stack>

@@ -12,8 +12,8 @@ export function Intro({
   text?: string;
 }): ReactNode {
   return (
-    <Stack>
-      <Text role="heading" variant="headline">
+    <Stack padY="xs">
+      <Text role="heading" variant="headline" tabular={false}>
         {title}
       </Text>
       {text ? <Text tone="second">{text}</Text> : null}

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { Divider } from "./Divider";
+import { ListCell } from "./ListCell";
 import { Stack } from "./Stack";
 import { TOAST_HEIGHT } from "./ToastLine";
 import { PAGE_MARGIN, SPACE } from "./tokens";
@@ -32,6 +33,7 @@ export function List<Item>({
   return (
     <FlashList
       {...list}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header ? <Stack gap="lg">{header}</Stack> : null}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={

@@ -16,6 +16,7 @@ import { TOAST_HEIGHT, ToastLine } from "./ToastLine";
 import { PAGE_MARGIN, PAGE_MAX_WIDTH, type Scheme, SPACE } from "./tokens";
 import { useBackPress } from "./useBackPress";
 import { useIsOnTop } from "./useIsOnTop";
+import { useIsShortWindow } from "./useIsShortWindow";
 
 export interface ScreenLayoutProps extends HeaderProps {
   /**
@@ -28,6 +29,8 @@ export interface ScreenLayoutProps extends HeaderProps {
   scheme?: Scheme;
   /** Buttons that stay at the foot, above the keyboard. */
   footer?: ReactNode;
+  /** On a short screen, puts the footer after content that must all be seen. */
+  footerFollows?: boolean;
   tabBar?: ReactNode;
   scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
@@ -42,6 +45,7 @@ export function Screen({ scheme, ...props }: ScreenLayoutProps): ReactNode {
 function Page({
   body = "scroll",
   footer,
+  footerFollows = false,
   tabBar,
   scrollRef,
   children,
@@ -52,7 +56,9 @@ function Page({
   const isOnTop = useIsOnTop();
   useBackPress(header.onBack ?? header.onClose);
 
-  const hasFoot = Boolean(footer) || Boolean(tabBar);
+  const isFooterInline = useIsShortWindow() && footerFollows;
+  const pinned = isFooterInline ? null : footer;
+  const hasFoot = Boolean(pinned) || Boolean(tabBar);
   const ground = {
     backgroundColor: palette.page,
     paddingTop: top,
@@ -76,6 +82,7 @@ function Page({
               contentContainerStyle={[styles.margins, styles[body]]}
             >
               {children}
+              {isFooterInline && <Stack gap="sm">{footer}</Stack>}
             </ScrollView>
           ) : (
             <View style={[styles.fill, body === "fixed" && styles.margins]}>
@@ -84,9 +91,9 @@ function Page({
           )}
           {isOnTop && <ToastLine />}
         </View>
-        {footer ? (
+        {pinned ? (
           <Stack gap="sm" padY="md" gutter>
-            {footer}
+            {pinned}
           </Stack>
         ) : null}
       </KeyboardAvoidingView>

@@ -9,6 +9,7 @@ interface Props {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  onFocus?: () => void;
 }
 
 export function SearchField(props: Props): ReactNode {

@@ -58,7 +58,7 @@ export function TabBar<Key extends string>({
 }
 
 const styles = StyleSheet.create({
-  inset: { paddingHorizontal: SPACE.md },
+  inset: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm },
   bar: { flexDirection: "row" },
   tab: {
     flex: 1,

@@ -9,12 +9,22 @@ import {
 import { usePalette } from "./theme";
 import { type TextVariant, type Tone, TYPE } from "./tokens";
 
+/** The variants that stored values and codes are set in. */
+const VALUE_VARIANTS = new Set<TextVariant>([
+  "display",
+  "headline",
+  "lead",
+  "body",
+]);
+
 interface Props extends Omit<TextProps, "style"> {
   variant?: TextVariant;
   tone?: Tone;
   align?: "left" | "center" | "right";
   /** The system's monospace face, for a revealed password. */
   mono?: boolean;
+  /** Figures of one width. */
+  tabular?: boolean;
   /** Takes the spare width of an Inline. */
   grow?: boolean;
 }
@@ -24,6 +34,7 @@ export function Text({
   tone = "main",
   align,
   mono,
+  tabular = VALUE_VARIANTS.has(variant),
   grow,
   ...rest
 }: Props): ReactNode {
@@ -35,6 +46,7 @@ export function Text({
         styles.text,
         variants[variant],
         { color: palette[tone], textAlign: align },
+        tabular && styles.tabular,
         mono && styles.mono,
         grow && styles.grow,
         tone === "link" && styles.link,
@@ -50,8 +62,8 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minWidth: 0,
     maxWidth: "100%",
-    fontVariant: ["tabular-nums"],
   },
+  tabular: { fontVariant: ["tabular-nums"] },
   mono: { fontFamily: Platform.select({ ios: "Menlo", default: "monospace" }) },
   grow: { flex: 1 },
   link: { textDecorationLine: "underline" },

@@ -95,6 +95,8 @@ export function TextField({
         aria-label={label}
         error={Boolean(error)}
         multiline={multiline}
+        // On iOS the page follows the caret only if the input does not scroll.
+        scrollEnabled={multiline ? false : undefined}
         secureTextEntry={isMasked}
         keyboardType={isExposed && isLettered ? PRIVATE_KEYBOARD : keyboardType}
         keyboardAppearance={dark ? "dark" : "light"}

@@ -129,4 +129,4 @@ export const PAGE_MAX_WIDTH = 680;
 export const RADIUS = { control: 7, container: 12 } as const;
 export const TARGET = 44;
 export const FIELD_HEIGHT = 48;
-export const MOTION_MS = { change: 140, entry: 280 } as const;
+export const STATE_CHANGE_MS = 140;

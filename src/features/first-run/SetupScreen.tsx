@@ -59,6 +59,7 @@ export function SetupScreen({ navigation }: ScreenProps<"Setup">): ReactNode {
       <Screen
         actions={progress}
         onBack={() => setStep({ number: 1 })}
+        footerFollows
         footer={
           <>
             <Button
@@ -100,7 +101,7 @@ export function SetupScreen({ navigation }: ScreenProps<"Setup">): ReactNode {
     <WordsForm
       actions={progress}
       heading="Confirm 3 words"
-      text="Type them from your written copy, to be sure that it is right."
+      text="Type them from your written copy."
       positions={positions}
       submitLabel="Finish setup"
       busyLabel="Creating vault…"

@@ -67,7 +67,7 @@ export function PhraseScreen({
     </>
   );
   return (
-    <Screen title={title} onBack={leave} footer={footer}>
+    <Screen title={title} onBack={leave} footer={footer} footerFollows>
       <Text tone="second">{text}</Text>
       <PhraseGrid phrase={phrase} />
     </Screen>
