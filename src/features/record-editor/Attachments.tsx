@@ -26,7 +26,7 @@ export function Attachments(): ReactNode {
             trailing={
               <IconButton
                 icon="trash"
-                label={`Remove ${fileName}`}
+                label={`Remove ${attachment.fileName}`}
                 onPress={() =>
                   dispatch({
                     kind: "remove",
