@@ -36,6 +36,9 @@ import { ThemeProvider } from "./src/ui/ThemeProvider";
 // With Metro's inline requires, `getComponent` loads a screen at first use.
 const Stack = createNativeStackNavigator<Routes>();
 
+/** On a screen with steps, iOS's edge swipe would leave them all at once. */
+const STEPS = { gestureEnabled: false };
+
 function Navigator({ children }: { children: ReactNode }): ReactNode {
   return (
     <Stack.Navigator screenOptions={useStackOptions()}>
@@ -50,8 +53,16 @@ export function FirstRunRoutes(): ReactNode {
       <Navigation>
         <Navigator>
           <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
-          <Stack.Screen name="Setup" getComponent={() => SetupScreen} />
-          <Stack.Screen name="Restore" getComponent={() => RestoreScreen} />
+          <Stack.Screen
+            name="Setup"
+            getComponent={() => SetupScreen}
+            options={STEPS}
+          />
+          <Stack.Screen
+            name="Restore"
+            getComponent={() => RestoreScreen}
+            options={STEPS}
+          />
         </Navigator>
       </Navigation>
     </ThemeProvider>
@@ -63,7 +74,11 @@ export function LockedRoutes(): ReactNode {
     <Navigation>
       <Navigator>
         <Stack.Screen name="Unlock" getComponent={() => UnlockScreen} />
-        <Stack.Screen name="Recovery" getComponent={() => RecoveryScreen} />
+        <Stack.Screen
+          name="Recovery"
+          getComponent={() => RecoveryScreen}
+          options={STEPS}
+        />
         <Stack.Screen
           name="DeleteVault"
           getComponent={() => DeleteVaultScreen}
@@ -78,7 +93,11 @@ export function DamagedRoutes(): ReactNode {
     <Navigation>
       <Navigator>
         <Stack.Screen name="Damaged" getComponent={() => DamagedScreen} />
-        <Stack.Screen name="Restore" getComponent={() => RestoreScreen} />
+        <Stack.Screen
+          name="Restore"
+          getComponent={() => RestoreScreen}
+          options={STEPS}
+        />
         <Stack.Screen
           name="DeleteVault"
           getComponent={() => DeleteVaultScreen}
@@ -125,9 +144,18 @@ export function OpenRoutes(): ReactNode {
         <Stack.Screen
           name="CheckBackup"
           getComponent={() => CheckBackupScreen}
+          options={STEPS}
         />
-        <Stack.Screen name="Restore" getComponent={() => RestoreScreen} />
-        <Stack.Screen name="Import" getComponent={() => ImportScreen} />
+        <Stack.Screen
+          name="Restore"
+          getComponent={() => RestoreScreen}
+          options={STEPS}
+        />
+        <Stack.Screen
+          name="Import"
+          getComponent={() => ImportScreen}
+          options={STEPS}
+        />
         <Stack.Screen name="Export" getComponent={() => ExportScreen} />
         <Stack.Screen name="Bin" getComponent={() => BinScreen} />
         <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
