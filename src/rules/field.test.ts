@@ -32,6 +32,15 @@ it.each([
 );
 
 it.each([
+  [field("Account number", "\u202a3192\u00a06819\u202c", "number"), "31926819"],
+  [field("Sort code", "20–45–77"), "204577"],
+  [field("Phone", "\u2066+234 803\u20111234567", "phone"), "+2348031234567"],
+  [field("CVV", "123 ", "cvv"), "123"],
+])("copies a pasted $label without what the paste brought", (pasted, bare) => {
+  expect(copiedValue(pasted)).toBe(bare);
+});
+
+it.each([
   field("Password", " 1234-5678 90 ", "secret"),
   field("Policy number", "1234-5678-90"),
   field("Premium", "1250000", "number"),

@@ -1,4 +1,5 @@
 import type { FieldValue } from "./model";
+import { asTyped } from "./text";
 
 export type Labelled = Pick<FieldValue, "label" | "type" | "value">;
 
@@ -47,13 +48,20 @@ const PHONE_GROUPS: readonly (readonly [RegExp, readonly number[]])[] = [
 
 /** Null for a value that has to be shown and copied exactly as typed. */
 export function identifierOf(field: Labelled): Identifier | null {
-  const bare = field.value.replace(SEPARATORS, "");
-  const grouped = groupedForm(field, bare);
+  const { label, type } = field;
+  const bare = bareForm(field.value);
+  const value = asTyped(field.value).trim();
+  const grouped = groupedForm({ label, type, value }, bare);
   return grouped === null ? null : { bare, grouped };
 }
 
+export function bareForm(text: string): string {
+  return asTyped(text).replace(SEPARATORS, "");
+}
+
 function groupedForm(field: Labelled, bare: string): string | null {
-  const typed = field.value.trim();
+  const typed = field.value;
+  if (field.type === "cvv") return DIGITS.test(typed) ? bare : null;
   if (field.type === "cardNumber") {
     return DIGITS.test(typed) ? inGroups(bare, CARD_GROUPS[bare.length]) : null;
   }
@@ -77,7 +85,7 @@ function groupedByLabel(label: string, bare: string): string | null {
 }
 
 function groupedNumber(field: Labelled, bare: string): string | null {
-  const typed = field.value.trim();
+  const typed = field.value;
   if (!DIGITS.test(typed) || QUANTITY_LABEL.test(field.label)) return null;
   return bare.length > 6 ? inGroups(bare, NUMBER_GROUPS[bare.length]) : typed;
 }

@@ -1,6 +1,7 @@
 const NOT_PLAIN = /[\u0080-\uffff]/;
-const ACCENT_OR_INVISIBLE =
-  /[\u00ad\u200b-\u200f\u2060\ufeff]|[\u0300-\u036f]/g;
+const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const DASH = /[\u2010-\u2015\u2212]/g;
+const ACCENT = /[\u0300-\u036f]|\ufe0f/g;
 
 /** What Unicode does not split into a letter and an accent, Hausa's first. */
 const PLAIN_FORMS: Readonly<Record<string, string>> = {
@@ -22,13 +23,18 @@ const HAS_PLAIN_FORM = new RegExp(
   "g",
 );
 
+/** Without the unseen marks and long dashes that a paste from a chat brings. */
+export function asTyped(text: string): string {
+  return text.replace(INVISIBLE, "").replace(DASH, "-");
+}
+
 /** A key for comparing text without regard to case or accents. */
 export function fold(text: string): string {
   if (!NOT_PLAIN.test(text)) return text.toLowerCase();
-  return text
+  return asTyped(text)
     .normalize("NFKD")
     .toLowerCase()
-    .replace(ACCENT_OR_INVISIBLE, "")
+    .replace(ACCENT, "")
     .replace(HAS_PLAIN_FORM, (letter) => PLAIN_FORMS[letter] ?? letter);
 }
 

@@ -30,6 +30,7 @@ describe("typoWarning", () => {
     ["BVN phone", "0803"],
     ["Virtual NIN", "AB012345678910YZ"],
     ["Sort code", "12-34-56"],
+    ["Sort code", "\u202a12–34–56\u202c"],
     ["IBAN", "gb29 nwbk 6016 1331 9268 19"],
     ["SWIFT code", "GTBINGLA"],
     ["BIC", "NWBKGB2LXXX"],

@@ -2,7 +2,7 @@ import { countrySpecs, isValidBIC, isValidIBAN } from "ibantools";
 
 import { DEFAULT_CATEGORY_IDS } from "./category";
 import { passesLuhn, passesMpan, passesNuban, passesVin } from "./checksums";
-import type { Labelled } from "./grouping";
+import { bareForm, type Labelled } from "./grouping";
 import type { VaultRecord } from "./model";
 import { NIGERIAN_BANKS } from "./nigerian-banks";
 
@@ -183,7 +183,7 @@ function checkFor(
  * and imported fields get one too. No warning never means that it is right.
  */
 export function typoWarning(field: Labelled, setting: Setting): string | null {
-  const bare = field.value.replace(/[\s-]/g, "").toUpperCase();
+  const bare = bareForm(field.value).toUpperCase();
   return bare === ""
     ? null
     : (checkFor(field, setting)?.(bare, setting) ?? null);
