@@ -17,7 +17,7 @@ export interface Camera {
   readonly Preview: ComponentType<CameraProps>;
 }
 
-interface PdfPageProps {
+export interface PdfPageProps {
   /** Counts from 0. */
   readonly index: number;
   readonly width: number;
