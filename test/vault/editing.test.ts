@@ -66,9 +66,17 @@ describe("a record", () => {
           repeat: "yearly",
         },
       ],
-      createdAt: "2020-01-01T00:00:00.000Z",
     });
     expect((await relaunch(app)).open.findRecord(full.id)).toStrictEqual(full);
+  });
+
+  test("is created when it is first saved, however long the typing took", async () => {
+    const { open, phone } = await livedInVault();
+    phone.now += 1000;
+    must(await open.saveRecord(record("new")));
+    phone.now += 1000;
+    must(await open.saveRecord(record("new", { notes: "Edited" })));
+    expect(open.findRecord("new")?.createdAt).toBe("2027-01-03T09:00:01.000Z");
   });
 
   test("is tidied and stamped, and leaves the others as they were", async () => {

@@ -26,10 +26,12 @@ export function saveRecord(
   typed: VaultRecord,
   now: number,
 ): Result<Change, Refusal> {
-  const checked = storable(facts, { ...typed, updatedAt: isoAt(now) });
+  const before = findEntry(pages, typed.id);
+  const updatedAt = isoAt(now);
+  const createdAt = before?.record.createdAt ?? updatedAt;
+  const checked = storable(facts, { ...typed, createdAt, updatedAt });
   if (!checked.ok) return checked;
   const record = checked.value;
-  const before = findEntry(pages, record.id);
   const serial = before?.versions ?? 0;
   const versions =
     before && substanceOf(before.record) !== substanceOf(record)
