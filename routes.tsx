@@ -79,10 +79,6 @@ export function LockedRoutes(): ReactNode {
           getComponent={() => RecoveryScreen}
           options={STEPS}
         />
-        <Stack.Screen
-          name="DeleteVault"
-          getComponent={() => DeleteVaultScreen}
-        />
       </Navigator>
     </Navigation>
   );

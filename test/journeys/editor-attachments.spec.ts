@@ -84,7 +84,7 @@ test("a password-protected PDF is kept, and can be shared to open it", async ({
 
 test("only the files of a saved edit stay on the phone", async ({ app }) => {
   const sealedFiles = async () =>
-    (await storedFiles(app)).filter((name) => !String(name).includes("safety"));
+    (await storedFiles(app)).filter((name) => String(name).endsWith(".sealed"));
   await app.start();
   await app.press("New record");
   await app.fill({ Title: "Licence" });

@@ -54,11 +54,7 @@ export function RecoveryScreen({
     >
       <Notice
         tone="third"
-        text="With neither the PIN nor the phrase, nobody can open this vault."
-        action={{
-          label: "Start again",
-          onPress: () => navigation.navigate("DeleteVault"),
-        }}
+        text="With neither the PIN nor the phrase, nobody can open this vault. Reinstall Papertin to start again."
       />
     </PhraseInput>
   ) : (
