@@ -5,7 +5,8 @@ export interface Span {
   readonly layout: string;
   /** Whether it is all the digits of a line, of adjoining lines, or neither. */
   readonly covers: "line" | "lines" | "part";
-  /** The group that follows it, or nothing. */
+  /** The groups on either side of it, or nothing. */
+  readonly previous: string;
   readonly next: string;
 }
 
@@ -20,8 +21,7 @@ const WORD = /[^\s.,:;'"`‘’·•~_–-]+/g;
 const PHONE_OR_ACCOUNT =
   /(?:\+|\b(?:CALL|TEL|PHONE|ACCOUNT|ACCT?|A\/C|IBAN)\b\D{0,12})(?!\d{4} \d{4} \d{4})\d[\d ()-]*/gi;
 const DATE = /(?<!\d)\d\d\/(?:20)?\d\d(?!\d)/g;
-/** Five full groups are too many for a card, and any four of them a guess. */
-const TOO_LONG = /\b\d{4}(?:[ -]\d{4}){4,}\b/g;
+const SORT_CODE = /\b\d\d-\d\d-\d\d\b/g;
 
 /**
  * Splits the text wherever a word comes between digits. A half-read group
@@ -30,7 +30,7 @@ const TOO_LONG = /\b\d{4}(?:[ -]\d{4}){4,}\b/g;
 function blocksOf(lines: readonly string[]): Group[][] {
   const blocks: Group[][] = [[]];
   lines.forEach((content, line) => {
-    const words = [PHONE_OR_ACCOUNT, DATE, TOO_LONG]
+    const words = [PHONE_OR_ACCOUNT, DATE, SORT_CODE]
       .reduce((rest, other) => rest.replace(other, " x "), content)
       .match(WORD);
     for (const text of words ?? []) {
@@ -59,6 +59,7 @@ function spansFrom(block: Group[], first: number): Span[] {
       digits: groups.join(""),
       layout: groups.map((group) => group.length).join("-"),
       covers: coverOf(block, first, first + more),
+      previous: block[first - 1]?.text ?? "",
       next: block[first + more + 1]?.text ?? "",
     };
   });

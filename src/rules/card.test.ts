@@ -39,6 +39,7 @@ describe("readCardText", () => {
     ["its date on the same line", [`${VISA} 08/29`]],
     ["its security code on the same line", [`${VISA} 123`]],
     ["its first group printed again below", [VISA, "4111"]],
+    ["a sort code below", [VISA, "20-00-00 12345678"]],
     ["an account number above", ["0012345678", "4111 1111", "1111 1111"]],
   ])("finds a number with %s", (_, lines) => {
     expect(readCardText(lines).number).toBe("4111111111111111");
@@ -48,6 +49,16 @@ describe("readCardText", () => {
     ["a phone number", [`+${completed("234700000000")}`]],
     ["an account number", [`Account no. ${completed("400000000000")}`]],
     ["twenty digits", [`${VISA} 1234`]],
+    ["a digit lost", [inGroups(completed("41111111111111"))]],
+    [
+      "a digit seen twice",
+      [inGroups(completed("5500003643810551"), [4, 4, 4, 5])],
+    ],
+    ["four groups out of five", ["4000 4111 1111 1111", "1111"]],
+    [
+      "the start of a Verve number whose end is on the next line",
+      [inGroups(completed("506120000001487")), "461"],
+    ],
     ["two cards", [VISA, "or", "5500 0036 4381 0516"]],
     [
       "a number whose last group is smudged",
@@ -69,6 +80,7 @@ describe("readCardText", () => {
     ["VALID FROM 05/26", null],
     ["VALID FROM 05/26 VALID THRU 0?/30", null],
     ["VALID THRU 13/29", null],
+    ["THALES U1134 03/24", null],
     ["Sort code 04-29-09", null],
   ])("takes the expiry in %s to be %s", (line, expiry) => {
     expect(readCardText([VISA, line]).expiry).toBe(expiry);
@@ -93,10 +105,6 @@ describe("readCardText", () => {
       fc.property(printedCards, fc.nat(22), slips, (printed, at, slip) => {
         fc.pre(/\d/.test(printed.charAt(at)) && printed[at] !== slip);
         const misread = printed.slice(0, at) + slip + printed.slice(at + 1);
-        // A Verve number turned Mastercard looks like 16 digits and a CVV.
-        fc.pre(
-          cardNetwork(misread) === cardNetwork(printed) || /\D/.test(slip),
-        );
         expect(readCardText([misread, "08/29"]).number).toBeNull();
       }),
       { seed: 1, numRuns: 5000 },

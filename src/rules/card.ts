@@ -30,6 +30,10 @@ const USUAL_LENGTHS: Record<CardNetwork, readonly number[]> = {
 };
 
 const PRINTED_LAYOUT = /^(?:\d+|(?:4-)+[1-7]|4-6-[45]|4-3-3-3|6-13|8-8)$/;
+/** Sixteen digits, with one of the last group lost or seen twice. */
+const MISCOUNTED_LAYOUT = /^4-4-4-[35]$/;
+/** Verve's usual 5061, with a slip that gives it to another network. */
+const NEARLY_VERVE = /^(?:50|5.61|.061)/;
 
 export function cardNetwork(number: string): CardNetwork {
   const digits = number.replace(/\D/g, "");
@@ -54,26 +58,42 @@ function mend(line: string): string {
  * One wrong guess in ten passes Luhn. So the more a span was pieced together
  * or cut out, the more it must look like a card in every other way.
  */
-function isCardNumber({ digits, layout, covers, next }: Span): boolean {
+function isCardNumber(span: Span): boolean {
+  const { digits, layout, covers } = span;
   if (!/^[1-9]\d{12,18}$/.test(digits) || !passesLuhn(digits)) return false;
   const network = cardNetwork(digits);
-  const lengths = USUAL_LENGTHS[network];
-  const isUsual = lengths.includes(digits.length);
+  const isKnown = network !== "Unknown";
+  const isUsual = USUAL_LENGTHS[network].includes(digits.length);
   const isPrinted = PRINTED_LAYOUT.test(layout);
-  if (covers === "line") return isUsual || isPrinted;
+  const isMiscounted = isKnown && MISCOUNTED_LAYOUT.test(layout);
+  if (covers === "line") return isUsual || (isPrinted && !isMiscounted);
   if (covers === "lines") return isUsual && isPrinted;
-  const mayGoOn = next !== "" && lengths.includes(digits.length + next.length);
-  return isUsual && isPrinted && network !== "Unknown" && !mayGoOn;
+  const isCutShort = network === "Verve" && mayGoOn(span);
+  return isUsual && isPrinted && isKnown && !isAmongFours(span) && !isCutShort;
+}
+
+/** Five full groups are too many for a card, and any four of them a guess. */
+function isAmongFours({ layout, previous, next }: Span): boolean {
+  return layout.startsWith("4-4") && [previous.length, next.length].includes(4);
+}
+
+/** The next group could be a security code, or the end of a long Verve number. */
+function mayGoOn({ digits, next }: Span): boolean {
+  return (
+    next !== "" &&
+    USUAL_LENGTHS.Verve.includes(digits.length + next.length) &&
+    (cardNetwork(digits) === "Verve" || NEARLY_VERVE.test(digits))
+  );
 }
 
 /** Null also when the text allows two numbers, since one would be wrong. */
 function readNumber(lines: readonly string[]): string | null {
-  const found = spansOf(lines)
-    .filter(isCardNumber)
-    .map(({ digits }) => digits);
-  const known = found.filter((digits) => cardNetwork(digits) !== "Unknown");
-  const [number = null, rival] = new Set(known.length > 0 ? known : found);
-  return rival === undefined ? number : null;
+  const found = spansOf(lines).filter(isCardNumber);
+  const known = found.filter(({ digits }) => cardNetwork(digits) !== "Unknown");
+  const [first, ...others] = known.length > 0 ? known : found;
+  if (!first || mayGoOn(first)) return null;
+  const hasRival = others.some(({ digits }) => digits !== first.digits);
+  return hasRival ? null : first.digits;
 }
 
 /** Reads one frame's recognised lines, from top to bottom. */

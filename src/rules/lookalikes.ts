@@ -1,6 +1,6 @@
 // Characters that text recognition confuses, paired by position.
-const LETTERS = "OIZSGBoQDLl|b";
-const DIGITS = "0125680001116";
+const LETTERS = "OIZSGBAToQDLl|b";
+const DIGITS = "012568470001116";
 
 function swap(text: string, from: string, to: string): string {
   return Array.from(text, (each) => to[from.indexOf(each)] ?? each).join("");

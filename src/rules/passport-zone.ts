@@ -12,17 +12,23 @@ interface Layout {
 }
 
 const NUMBER_LENGTH = 9;
-/** The check digit cannot tell G from 6 or L from 1. A known shape can. */
+/** The check digit cannot tell G from 6, L from 1 or K from <. A shape can. */
 const NUMBER_SHAPES: Readonly<Record<string, RegExp>> = {
   NGA: /^[A-Z]\d{8}$/,
   GBR: /^\d{9}$/,
+  GHA: /^[A-Z]\d{7}<$/,
 };
 /** Most other states keep letters to the first two places. */
-const LETTERS_ANYWHERE = new Set(["D", "NLD", "FRA", "CHE", "KOR"]);
-const DATE = "[0-9OIZSGBDQL]{7}";
+const SERIAL = /^..\d+<*$/;
+const LETTERS_ANYWHERE = new Set(
+  "CAN CHE D ESP FRA ITA KOR NLD SGP".split(" "),
+);
+const DATE = "[0-9OIZSGBATDQL]{7}";
 const LIFE = `${DATE}.${DATE}`;
 const DATA_LINE = new RegExp(`^.{13}${LIFE}.`);
 const DATES = new RegExp(`(?<=^|^.{13})${LIFE}`);
+/** Fillers read as letters hide where a name ends: CLARK<KTOM, MARKKKK. */
+const UNCLEAR_NAMES = /^(?!.*<<[^<]).*(?:<K|K<)[^<]|([KLC])\1{2}/;
 const TWO_LINES = { nameLine: 0, number: { line: 1, start: 0 } };
 
 /** A passport, then the two sizes of identity card. */
@@ -51,7 +57,8 @@ function endAtNames(line: string): string {
   const aligned = line.replace(/^(.)<+/, "$1<");
   const names = aligned
     .slice(5)
-    .replace(/(?:<{4}|([KLC])\1{2}).*/, "")
+    .replace(/<(?:<{3}|([KLC])\1{2}).*/, "")
+    .replace(/(<<[^<].*?)<{3}.*/, "$1")
     .replace(/<[<KLC]*$/, "");
   const [surname = "", ...given] = names.split(/<<+/);
   return `${aligned.slice(0, 5)}${surname}<<${given.join("<")}<`;
@@ -81,14 +88,21 @@ function withNumericEnd(zone: Zone): Zone {
  * was meant. Digits come first, since two Os can cancel out in the check digit.
  */
 function numberReadings(number: string, state: string): string[] {
-  const lettered = asLetters(number.charAt(0)) + asDigits(number.slice(1));
-  const shaped = [lettered, asDigits(number)].find((each) =>
+  if (/<[^<K]/.test(number)) return [];
+  const filled = number.replace(/K(?=[K<]*$)/g, "<");
+  const lettered = asLetters(filled.charAt(0)) + asDigits(filled.slice(1));
+  const shaped = [lettered, asDigits(filled)].find((each) =>
     NUMBER_SHAPES[state]?.test(each),
   );
-  if (shaped) return [shaped, number];
+  // Where the shape's reading fails, scattered letters pass only by chance.
+  if (shaped) return SERIAL.test(number) ? [shaped, number] : [shaped];
+  if (LETTERS_ANYWHERE.has(state)) {
+    return [number.replace(/[OI]/g, asDigits), number];
+  }
+  if (filled !== number) return [];
   const serial = number.slice(0, 2) + asDigits(number.slice(2));
-  const isSerial = /^..\d+<*$/.test(serial) && !LETTERS_ANYWHERE.has(state);
-  return [(isSerial ? serial : number).replace(/[OI]/g, asDigits), number];
+  const likeliest = SERIAL.test(serial) ? serial : number;
+  return [likeliest.replace(/[OI]/g, asDigits), number];
 }
 
 /** Taken from the text, because the parser drops a state it does not list. */
@@ -102,6 +116,7 @@ function readingsOf(found: readonly string[], layout: Layout): Zone[] {
     fit(index === nameLine ? endAtNames(line) : mendData(line), width),
   );
   if (zone.some((line) => line.length !== width)) return [];
+  if (UNCLEAR_NAMES.test(zone[nameLine]?.slice(5) ?? "")) return [];
   const end = number.start + NUMBER_LENGTH;
   return numberReadings(
     zone[number.line]?.slice(number.start, end) ?? "",

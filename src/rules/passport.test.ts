@@ -8,6 +8,26 @@ const TODAY = new Date(2027, 0, 1);
 const NAMES = "P<NGASPECIMEN<<ADA<NGOZI<<<<<<<<<<<<<<<<<<<<";
 const DATA = "B000000177NGA8803090F330520100000000011<<<04";
 
+function checked(text: string): string {
+  const sum = Array.from(text).reduce(
+    (total, each, at) =>
+      total + (parseInt(each, 36) || 0) * Number("731".charAt(at % 3)),
+    0,
+  );
+  return `${text}${sum % 10}`;
+}
+
+/** A passport with `number`, of which recognition made `seen`. */
+function zoneOf(state: string, number: string, seen: string): string[] {
+  const [start, born] = [checked(number), checked("880309")];
+  const end = checked("330520") + checked("<".repeat(14));
+  const last = checked(start + born + end).slice(-1);
+  return [
+    NAMES.replace("NGA", state),
+    `${seen}${start.slice(-1)}${state}${born}F${end}${last}`,
+  ];
+}
+
 describe("readPassportText", () => {
   it.each(cases)("reads the case $name", ({ input, expected }) => {
     const result = readPassportText(input, TODAY);
@@ -55,6 +75,27 @@ describe("readPassportText", () => {
     expect(readPassportText([names, "", data, "Signature"], TODAY)).toEqual(
       clean,
     );
+  });
+
+  it.each([
+    ["GHA", "G1228387<", "GL228387<"],
+    ["GHA", "G1228387<", "61228387K"],
+    ["NGA", "A57576421", "4575T6A21"],
+    ["ESP", "PAG123456", "PAG123456"],
+    ["SGP", "K1234567G", "K1234567G"],
+  ])("reads the %s number %s from %s", (state, number, seen) => {
+    expect(readPassportText(zoneOf(state, number, seen), TODAY)).toMatchObject({
+      value: { documentNumber: number.replace("<", "") },
+    });
+  });
+
+  it.each([
+    ["a K that may be a filler", zoneOf("IND", "X3683806<", "X3683806K")],
+    ["a filler that may be a K", zoneOf("IRL", "PK3332561", "P<3332561")],
+    ["a K between the names", [NAMES.replace("<<ADA", "<KADA"), DATA]],
+    ["a name that runs into Ks", ["P<NGAOBI<<MARK".padEnd(44, "K"), DATA]],
+  ])("refuses %s, though the check digits pass", (_, lines) => {
+    expect(readPassportText(lines, TODAY).ok).toBe(false);
   });
 
   it("refuses any one wrong digit in the number or the dates", () => {
