@@ -34,6 +34,7 @@ describe.each([
       "https://example.com/?to=https://a.example",
     ],
     ["192.168.0.1", "https://192.168.0.1/"],
+    ["\u200ehttps://example.com/a\u200b", "https://example.com/a"],
     ["http://router/", "http://router/"],
     ["https://example.com/my bill\n", "https://example.com/my%20bill"],
   ])("accepts %j", (text, value) => {
@@ -53,6 +54,8 @@ describe.each([
     "https://my bank.com",
     "https://exam\nple.com",
     "https://https://example.com",
+    "https://a.examplehttps://a.example",
+    "https://a.example/ https://b.example",
     "https://.",
     "https://a..b",
     "https://example,com",

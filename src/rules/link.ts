@@ -9,8 +9,11 @@ const REFUSED: LinkFailure = {
   message: "Enter a web address",
 };
 
-/** One line, with no space in the host and no second scheme as the host. */
-const WITH_SCHEME = /^https?:\/\/(?![a-z]+:\/\/)[^\s/\\?#]+(?:[/\\?#].*)?$/i;
+/** One line, with no space in the host and no second scheme in it. */
+const WITH_SCHEME = /^https?:\/\/(?![^/?#]*:\/\/)[^\s/\\?#]+(?:[/\\?#].*)?$/i;
+const SECOND_ADDRESS = /\s(?:https?:\/\/|www\.)/i;
+/** Chat apps put these unseen marks around a link. */
+const MARKS = /[\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]/g;
 const BARE_DOMAIN =
   /^(?:[^\s./\\?#:@]+\.)+[^\s\d./\\?#:@][^\s./\\?#:@]+(?::\d+)?(?:[/?#]\S*)?$/;
 const BARE_IP = /^(?:\d{1,3}\.){3}\d{1,3}(?::\d+)?(?:[/?#]\S*)?$/;
@@ -21,7 +24,8 @@ const LOOKALIKE_HOST = /(?:^|\.)xn--|[^ -~]/;
 
 /** Accepts http and https only, and completes a bare domain with https. */
 export function parseLink(text: string): Success<string> | LinkFailure {
-  const typed = text.trim();
+  const typed = text.replace(MARKS, "").trim();
+  if (SECOND_ADDRESS.test(typed)) return REFUSED;
   const isBare = BARE_DOMAIN.test(typed) || BARE_IP.test(typed);
   const address = isBare ? `https://${typed}` : typed;
   const url = WITH_SCHEME.test(address) ? urlOf(address) : null;

@@ -85,6 +85,7 @@ describe("parseOtpSetup", () => {
     "jbsw\u00a0y3dp\tehpk\n3pxp\n",
     "JBSW–Y3DP–EHPK–3PXP\u200b==",
     "otpauth://totp/a?secret=JBSW+Y3DP%20EHPK 3PXP",
+    `\u202a${KEY}\u202c`,
     `otpauth://totp?secret=${KEY}`,
     `otpauth://totp/?SECRET=${KEY}&`,
     `otpauth://totp/100% Bank #2?secret=${KEY}#top`,
@@ -105,6 +106,8 @@ describe("parseOtpSetup", () => {
   it.each([
     ["", "Invalid setup key"],
     [`${KEY}A`, "Invalid setup key"],
+    ["2345 6723", "Invalid setup key"],
+    [`${LINK}&issuer=A\n${LINK}&digits=8`, "Invalid setup key"],
     ["JBSW=Y3DP", "Invalid setup key"],
     ["JBSWY3DPEHPK3Pß", "Invalid setup key"],
     [`https://example.com/?secret=${KEY}`, "Invalid setup key"],

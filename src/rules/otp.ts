@@ -3,6 +3,7 @@ import { Secret, TOTP } from "otpauth/slim";
 import { fail, succeed, type Failure, type Success } from "../ports/result";
 import type { OtpAlgorithm, OtpSettings } from "./model";
 import { NO_OTP } from "./record";
+import { asTyped } from "./text";
 
 export interface OtpSetup {
   /** Base32 in capitals, without spaces or padding. */
@@ -36,7 +37,9 @@ const USUAL = {
 };
 
 const LINK = /^otpauth:\/\/([^/?]*)\/?([^?]*)\??(.*)$/is;
-const SPACING = /[\s\u00ad\u200b\u200e\u200f\u2010-\u2015-]/g;
+const SPACING = /[\s-]/g;
+/** The code itself, or two links whose settings would mix. */
+const NOT_ONE_KEY = /^[\d\s]{1,9}$|\sotpauth:/i;
 
 /** Whole bytes never leave 1, 3 or 6 characters over. */
 const IMPOSSIBLE_REMAINDERS = new Set([1, 3, 6]);
@@ -60,6 +63,7 @@ export function parseOtpSetup(text: string): Parsed {
   const typed = text.trim();
   const otherKind = OTHER_KINDS.find(([shape]) => shape.test(typed));
   if (otherKind) return refusal("unsupported-type", otherKind[1]);
+  if (NOT_ONE_KEY.test(typed)) return INVALID_KEY;
 
   const link = LINK.exec(typed);
   if (!link) return parseKey(typed);
@@ -120,7 +124,7 @@ function parseKey(typed: string): Parsed {
 }
 
 function bareKey(typed: string): string | null {
-  const key = /^([a-z2-7]{2,})=*$/i.exec(typed.replace(SPACING, ""));
+  const key = /^([a-z2-7]{2,})=*$/i.exec(asTyped(typed).replace(SPACING, ""));
   return key?.[1]?.toUpperCase() ?? null;
 }
 
