@@ -204,6 +204,8 @@ async function freeze(): Promise<void> {
   for (let attempt = 1; attempt <= 5; attempt += 1)
     await vault.unlock("000000");
 
+  // Only padding, which the next unlock writes again.
+  phone.files.delete("spare-room");
   fs.mkdirSync(folder);
   freezePhone(FORMAT_VERSION, phone);
   fs.writeFileSync(frozenPath(FORMAT_VERSION, BACKUP_FILE), backup);

@@ -2,8 +2,10 @@ import { describe, expect, test, vi } from "vitest";
 
 import { TEST_PHRASE, TEST_PIN } from "../../dev/test-login";
 import { DONE, fail, succeed } from "../../src/ports/result";
+import { NoSpaceError } from "../../src/ports/storage";
 import { DAY_MS } from "../../src/vault/time";
-import { nodeBytes } from "../fakes/vault-ports";
+import { createVault } from "../../src/vault/vault";
+import { fakeVaultPorts, nodeBytes } from "../fakes/vault-ports";
 import {
   type App,
   editHeader,
@@ -94,6 +96,38 @@ describe("the lockout", () => {
     expect(await app.vault.unlock(TEST_PIN)).toEqual(fail("no-space"));
     app.faults.heal();
     expect(await app.vault.unlock(TEST_PIN)).toEqual(DONE);
+  });
+
+  test("lets the owner in on a disk that other apps have filled", async () => {
+    const ports = fakeVaultPorts((await lockedVault()).phone);
+    const usedBytes = (): number =>
+      [...ports.phone.files.values()].reduce(
+        (sum, file) => sum + file.length,
+        0,
+      );
+    const diskBytes = usedBytes();
+    const vault = createVault({
+      ...ports,
+      rows: {
+        ...ports.rows,
+        setMany: (rows) =>
+          usedBytes() < diskBytes
+            ? ports.rows.setMany(rows)
+            : Promise.reject(new NoSpaceError()),
+      },
+    });
+    await vault.start();
+    expect(await vault.unlock(OTHER_PIN)).toEqual(fail("wrong-pin"));
+    expect((await launch(ports.phone)).vault.lockout().failedAttempts).toBe(1);
+    expect(await vault.unlock(TEST_PIN)).toEqual(DONE);
+  });
+
+  test("does not start at a right PIN whose count could not be cleared", async () => {
+    const app = await lockedVault();
+    await guessWrong(app, 4);
+    app.faults.failAt(3, "no-space");
+    expect(await app.vault.unlock(TEST_PIN)).toEqual(DONE);
+    expect(app.vault.lockout()).toEqual({ failedAttempts: 0, waitMs: 0 });
   });
 
   test("is shared by every PIN prompt", async () => {

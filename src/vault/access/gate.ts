@@ -2,8 +2,9 @@ import type { VaultPorts } from "../../ports/ports";
 import { DONE, fail, type Result, succeed } from "../../ports/result";
 import { createStore, type Store } from "../../rules/store";
 import type { Lockout, PinFailure } from "../api";
-import { bestEffort, wipedOnFailure } from "../outcome";
+import { bestEffort } from "../outcome";
 import type { Keyed } from "../storage/sealed-rows";
+import { usingSpareRoom } from "../storage/spare-room";
 import {
   isPinDue,
   lockoutOf,
@@ -44,15 +45,16 @@ export function createGate(ports: VaultPorts, stored: Header): Gate {
 
   async function save(next: Header): Promise<void> {
     if (next === header.get()) return;
-    await writeHeader(ports.rows, next);
+    await usingSpareRoom(ports.files, () => writeHeader(ports.rows, next));
     header.set(next);
   }
 
+  /** A cleared count that cannot be stored yet does not keep the owner out. */
   async function admit(
     key: Uint8Array,
-    next: Header,
+    cleared: Header,
   ): Promise<Result<Uint8Array, never>> {
-    await wipedOnFailure(key, save(next));
+    await save(cleared).catch(() => header.set(cleared));
     return succeed(key);
   }
 

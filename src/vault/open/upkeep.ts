@@ -2,6 +2,7 @@ import { expireBin } from "../ledger/bin-changes";
 import { isWhole } from "../ledger/ledger";
 import { bestEffort } from "../outcome";
 import { filesOn } from "../storage/desk";
+import { keepSpareRoom } from "../storage/spare-room";
 import { sweep } from "../storage/sweep";
 import { commit, type Unlocked } from "./unlocked";
 
@@ -15,4 +16,5 @@ export async function tidyUp(open: Unlocked): Promise<void> {
   await bestEffort(sweep(vault, store, filesOn(open.desk)));
   const expiry = expireBin(store.get(), vault.ports.clock.now());
   if (expiry) await bestEffort(commit(open, expiry));
+  await bestEffort(keepSpareRoom(vault.ports.files));
 }

@@ -19,14 +19,18 @@ export async function writeFile(
   };
   try {
     await closing(counted, fill);
-    const stored = await files.open(name);
-    await stored.close();
     // Android reports a write that a full disk cut short as a success.
-    if (stored.size !== written) throw new NoSpaceError();
+    if ((await sizeOf(files, name)) !== written) throw new NoSpaceError();
   } catch (error) {
     await bestEffort(files.remove(name));
     throw error;
   }
+}
+
+export async function sizeOf(files: FileStore, name: string): Promise<number> {
+  const file = await files.open(name);
+  await file.close();
+  return file.size;
 }
 
 /** Reads all of it now, so that a read error is never taken for damage. */
