@@ -90,7 +90,9 @@ function extract(file, key, folder) {
 
   let piece = next();
   demand(piece.kind === FACTS);
-  const { madeAt, damagedPages, dataKey } = JSON.parse(piece.plain);
+  const { madeAt, damagedPages, damagedVersions, dataKey } = JSON.parse(
+    piece.plain,
+  );
   const lists = { categories: [], records: [], bin: [], histories: [] };
   for (piece = next(); piece.kind === LIST; piece = next()) {
     for (const [name, items] of Object.entries(JSON.parse(piece.plain))) {
@@ -118,8 +120,10 @@ function extract(file, key, folder) {
   }
   demand(piece.kind === END && take(file, 1).length === 0);
 
-  const vault = { madeAt, damagedPages, ...lists };
+  const vault = { madeAt, damagedPages, damagedVersions, ...lists };
   fs.writeFileSync(create("records.json"), JSON.stringify(vault, null, 2));
+  if (damagedPages > 0)
+    console.error("The vault was damaged, so this backup lacks some records.");
   const kept = attachments.filter((attachment) => attachment.file !== null);
   return `Records: ${lists.records.length}. Attachments: ${kept.length} of ${attachments.length}.`;
 }

@@ -57,7 +57,9 @@ export interface BackupSummary {
   readonly records: number;
   readonly attachments: number;
   /** What could not be read when the backup was made. */
-  readonly lacks: { readonly pages: number; readonly attachments: number };
+  readonly lacks: Readonly<
+    Record<"pages" | "versions" | "attachments", number>
+  >;
 }
 
 export interface BinnedRecord {

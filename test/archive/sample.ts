@@ -55,6 +55,7 @@ export const CONTENTS: ArchiveContents = {
   entitlement: null,
   autoLockSec: 300,
   damagedPages: 0,
+  damagedVersions: 0,
   dataKey: null,
   categories,
   records: [

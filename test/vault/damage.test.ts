@@ -165,7 +165,39 @@ describe("a damaged page", () => {
   });
 });
 
+describe.each<[string, (phone: FakePhone, row: string) => unknown]>([
+  ["does not open", ({ rows }, row) => rows.set(row, "rubbish")],
+  ["the store chokes on", ({ unreadableRows }, row) => unreadableRows.add(row)],
+])("an earlier version that %s", (_harm, harm) => {
+  test("stops no backup, safety copy or deletion, and the backup says so", async () => {
+    const app = await livedInVault();
+    harm(app.phone, rowKeys(app.phone, "/history/Passport/").join());
+    const file = await backUp(app);
+    expect(
+      must(await app.vault.checkBackup(file, TEST_PHRASE, JOB)),
+    ).toMatchObject({ records: 4, lacks: { pages: 0, versions: 1 } });
+    expect(await app.open.deleteForGood(["Old licence"])).toEqual(DONE);
+    expect(fileNames(await quit(app), ".finished")).toHaveLength(1);
+  });
+});
+
 describe("the safety copy", () => {
+  test.each([0, 200])(
+    "is written again if a power cut left only %i bytes of it",
+    async (length) => {
+      const phone = await quit(await livedInVault());
+      const [name = ""] = fileNames(phone, "safety-");
+      phone.files.set(
+        name,
+        Uint8Array.from(phone.files.get(name) ?? []).slice(0, length),
+      );
+      (await quit(await launchUnlocked(phone))).rows.clear();
+      const restored = await launch(phone);
+      must(await restoreSafetyCopy(restored));
+      expect(titles(restored)).toContain("Passport");
+    },
+  );
+
   test("catches up by itself once the changes pause", async () => {
     const { phone } = await livedInVault();
     expect(fileNames(phone, "safety-")).toEqual([]);
@@ -192,7 +224,8 @@ describe("the safety copy", () => {
       fail("no-space"),
     );
     expect(await app.open.deleteForGood(["Old licence"])).toEqual(DONE);
-    expect(app.phone.files.size).toBe(1);
+    expect(fileNames(app.phone, "safety-")).toEqual([]);
+    expect(fileNames(app.phone, ".sealed")).toHaveLength(1);
     app.phone.dropsFileWrites = false;
     expect(fileNames(await quit(app), ".finished")).toHaveLength(1);
   });

@@ -112,6 +112,15 @@ const SITUATIONS: Record<string, Situation> = {
         open.deleteCategory(BANKING, IDS),
     },
   },
+  "a vault that has just written a backup": {
+    prepare: livedIn,
+    async start(phone) {
+      const app = await launchUnlocked(phone);
+      await backUp(app);
+      return app;
+    },
+    commands: { "note the backup": ({ open }) => open.markBackedUp() },
+  },
   "an open vault": {
     prepare: livedIn,
     start: launchUnlocked,

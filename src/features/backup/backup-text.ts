@@ -61,6 +61,7 @@ export function contentsText({ records, attachments }: BackupSummary): string {
 export function lacksText({ lacks }: BackupSummary): string | null {
   const lacking = [
     lacks.pages > 0 && "some records",
+    lacks.versions > 0 && countOf(lacks.versions, "earlier version"),
     lacks.attachments > 0 && countOf(lacks.attachments, "attachment"),
   ].filter((part) => part !== false);
   if (lacking.length === 0) return null;

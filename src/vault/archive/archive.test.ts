@@ -60,7 +60,7 @@ describe("an archive", () => {
       madeAt: CONTENTS.madeAt,
       records: 2,
       attachments: 3,
-      lacks: { pages: 0, attachments: 0 },
+      lacks: { pages: 0, versions: 0, attachments: 0 },
     };
     expect(result).toEqual({ ok: true, value: summary });
     expect(await read(file)).toEqual({

@@ -13,7 +13,7 @@ interface ArchivedBinEntry extends BinnedRecord {
   readonly category: Category | null;
 }
 
-export interface ArchivedHistory {
+interface ArchivedHistory {
   readonly recordId: string;
   /** Newest first. */
   readonly versions: readonly RecordVersion[];
@@ -27,6 +27,8 @@ export interface ArchiveFacts {
   readonly autoLockSec: AutoLockSec;
   /** How many pages could not be read when the archive was made. */
   readonly damagedPages: number;
+  /** The same for earlier versions of records. */
+  readonly damagedVersions: number;
   /**
    * Null in a backup. A safety copy holds no attachment bodies, so it carries
    * the key, in Base64, of the sealed files that stay on the phone.
@@ -68,6 +70,10 @@ export function summaryOf(
     madeAt: contents.madeAt,
     records: contents.records.length,
     attachments: attachmentsOf(contents).length - missing,
-    lacks: { pages: contents.damagedPages, attachments: missing },
+    lacks: {
+      pages: contents.damagedPages,
+      versions: contents.damagedVersions,
+      attachments: missing,
+    },
   };
 }

@@ -119,6 +119,17 @@ export function createPieceReader(
   };
 }
 
+/** Whether the file stops at an end piece. Needs no key, and proves nothing else. */
+export async function isUncut(source: ByteSource): Promise<boolean> {
+  const offset = source.size - PREFIX_BYTES - SEAL_OVERHEAD;
+  if (offset < HEADER_BYTES) return false;
+  const prefix = await readExactly(source, offset, PREFIX_BYTES);
+  return (
+    prefix?.[0] === KIND.end &&
+    createView(prefix).getUint32(1) === SEAL_OVERHEAD
+  );
+}
+
 /** Null if the file is too short or cannot be read. */
 async function readExactly(
   source: ByteSource,

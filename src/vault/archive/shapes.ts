@@ -92,6 +92,7 @@ const factsPiece: z.ZodType<FactsPiece> = z.object({
   ),
   autoLockSec: z.union([z.literal(0), z.literal(60), z.literal(300)]),
   damagedPages: count,
+  damagedVersions: count,
   dataKey: z.nullable(text),
   total: count,
 });

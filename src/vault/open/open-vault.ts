@@ -24,7 +24,7 @@ export function createOpenVault(open: Unlocked): OpenVault {
       query(open, async () => {
         const entry = findEntry(store.get().pages, id);
         if (!entry || entry.versions === 0) return succeed([]);
-        const [history] = await readHistories(vault, [entry]).catch(() => []);
+        const [history] = (await readHistories(vault, [entry])).histories;
         return history ? succeed(history.versions) : fail("damaged");
       }),
 

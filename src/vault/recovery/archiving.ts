@@ -37,7 +37,7 @@ export async function contentsOf(
       deletedAt,
       category: retired.get(record.categoryId) ?? null,
     })),
-    histories: await readHistories(vault, allEntries(ledger.pages)),
+    ...(await readHistories(vault, allEntries(ledger.pages))),
   };
 }
 

@@ -1,6 +1,7 @@
 import { NoSpaceError } from "../../ports/storage";
 import { readHeader } from "../access/header";
 import type { ArchiveContents } from "../archive/contents";
+import { isUncut } from "../archive/pieces";
 import { readArchive } from "../archive/read";
 import { writeArchive } from "../archive/write";
 import { type Change, isWhole, type Ledger } from "../ledger/ledger";
@@ -8,7 +9,7 @@ import type { EntryChanges } from "../ledger/pages";
 import { bestEffort } from "../outcome";
 import { createPacer } from "../pacer";
 import { createQueue } from "../queue";
-import { loadFile } from "../storage/files";
+import { closing, loadFile } from "../storage/files";
 import type { CommitOptions, LedgerStore } from "../storage/ledger-store";
 import {
   findSafetyFile,
@@ -66,11 +67,17 @@ export function startSafetyCopy(vault: Keyed, store: LedgerStore): SafetyCopy {
     return contents.dataKey === bytes.toBase64(vault.key) ? contents : null;
   }
 
+  async function holds({ revision }: Ledger): Promise<boolean> {
+    const copy = findSafetyFile(await files.list());
+    if (copy?.revision !== revision) return false;
+    // Files cannot be flushed, so a power cut can shorten a finished one.
+    return closing(await files.open(copy.name), isUncut);
+  }
+
   async function catchUp(): Promise<void> {
     const ledger = store.get();
     if (!isWhole(ledger)) return;
-    const copy = findSafetyFile(await files.list());
-    if (copy?.revision === ledger.revision || (await hasEnded(vault))) return;
+    if ((await holds(ledger)) || (await hasEnded(vault))) return;
     await write(await contentsOf(vault, ledger), ledger.revision);
   }
 

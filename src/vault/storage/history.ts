@@ -1,8 +1,8 @@
 import type { RecordVersion } from "../../rules/model";
-import type { ArchivedHistory } from "../archive/contents";
+import type { ArchiveContents } from "../archive/contents";
 import type { Entry } from "../ledger/entry";
 import { type Slot, VERSIONS_KEPT, versionSlot } from "./layout";
-import { type Keyed, readSlots } from "./sealed-rows";
+import { type Keyed, salvageSlots } from "./sealed-rows";
 
 /** Newest first. */
 export function historySlots(
@@ -18,23 +18,25 @@ export function historySlots(
 export async function readHistories(
   vault: Keyed,
   entries: readonly Entry[],
-): Promise<ArchivedHistory[]> {
+): Promise<Pick<ArchiveContents, "histories" | "damagedVersions">> {
   const wanted = entries
     .filter(({ versions }) => versions > 0)
     .map((entry) => ({
       recordId: entry.record.id,
       slots: historySlots(vault.id, entry),
     }));
-  const read = await readSlots<RecordVersion>(
+  const read = await salvageSlots<RecordVersion>(
     vault,
     wanted.flatMap(({ slots }) => slots),
   );
 
   let taken = 0;
-  return wanted.flatMap(({ recordId, slots }) => {
+  const histories = wanted.flatMap(({ recordId, slots }) => {
     const own = read.slice(taken, taken + slots.length);
     taken += slots.length;
     const versions = own.filter((version) => version !== null);
     return versions.length > 0 ? { recordId, versions } : [];
   });
+  const damagedVersions = read.filter((version) => version === null).length;
+  return { histories, damagedVersions };
 }
