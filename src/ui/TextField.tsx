@@ -1,7 +1,6 @@
 import { type ReactNode, type Ref, useState } from "react";
 import {
   TextInput as NativeInput,
-  Platform,
   StyleSheet,
   type TextInputProps,
   View,
@@ -10,21 +9,9 @@ import { TextInput } from "react-native-paper";
 
 import { Field, type FieldProps } from "./Field";
 import { IconButton } from "./IconButton";
+import { keyboardProps } from "./keyboard";
 import { useTheme } from "./theme";
 import { FIELD_HEIGHT, FONT, SPACE, TYPE } from "./tokens";
-
-/** Keeps what is typed out of keyboard dictionaries and autofill stores. */
-const NO_LEARNING = {
-  autoCorrect: false,
-  spellCheck: false,
-  autoComplete: "off",
-  importantForAutofill: "no",
-  textContentType: "none",
-} as const;
-
-/** Keyboards that do not learn even though the text is visible. */
-const PRIVATE_KEYBOARD =
-  Platform.OS === "android" ? "visible-password" : "ascii-capable";
 
 export type TextFieldHandle = NativeInput;
 
@@ -79,17 +66,17 @@ export function TextField({
   const { palette, dark } = useTheme();
   const [isShown, setIsShown] = useState(false);
   const isMasked = secret && !isShown;
-  const isExposed = !isMasked && (secret || sensitive);
-  const isLettered = keyboardType === undefined || keyboardType === "default";
+  const isPrivate = secret || sensitive;
   // A multiline input cannot be masked on a phone.
   const multiline = input.multiline && !isMasked;
 
   return (
     <Field {...{ label, hideLabel, error, warning, hint }}>
       <TextInput
+        // Android cannot mask an input that has had a keyboard of capitals.
+        key={String(isPrivate)}
         {...input}
-        {...NO_LEARNING}
-        autoCapitalize={capitals ? "characters" : "none"}
+        {...keyboardProps({ keyboardType, capitals, isPrivate, isMasked })}
         mode="outlined"
         dense
         aria-label={label}
@@ -97,8 +84,6 @@ export function TextField({
         multiline={multiline}
         // On iOS the page follows the caret only if the input does not scroll.
         scrollEnabled={multiline ? false : undefined}
-        secureTextEntry={isMasked}
-        keyboardType={isExposed && isLettered ? PRIVATE_KEYBOARD : keyboardType}
         keyboardAppearance={dark ? "dark" : "light"}
         outlineColor={quiet ? palette.edge : palette.hint}
         style={{ backgroundColor: quiet ? palette.page : palette.card }}
