@@ -1,6 +1,7 @@
 import { isSecretField } from "./field";
 import { memoByIdentity } from "./memo";
 import type { VaultRecord } from "./model";
+import { inSlices, type Steps } from "./steps";
 import { fold } from "./text";
 
 /**
@@ -39,7 +40,8 @@ const entriesOf = memoByIdentity((records: readonly VaultRecord[]) =>
 );
 
 /** Does a first search's folding ahead of the first keystroke. */
-export function prepareSearch(records: readonly VaultRecord[]): void {
+export function* prepareSearch(records: readonly VaultRecord[]): Steps<void> {
+  yield* inSlices(records, (slice) => slice.map(entryOf));
   entriesOf(records);
 }
 

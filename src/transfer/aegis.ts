@@ -1,9 +1,9 @@
+import { mapLazily } from "../rules/steps";
 import { accountEntry } from "./code-account";
 import { addNotes } from "./entry";
 import { addField, cleanText } from "./entry-fields";
 import type { Source } from "./import-model";
 import { asList, asObject, asText, type JsonObject, namesBy } from "./json";
-import { mapLazily } from "./steps";
 
 export function aegisSource(database: JsonObject): Source {
   const items = asList(database.entries);

@@ -1,4 +1,12 @@
-import { addCode, addLink, addNotes, addTitle, newEntry } from "./entry";
+import { mapLazily } from "../rules/steps";
+import {
+  addCode,
+  addLink,
+  addNotes,
+  addTitle,
+  hideNamedSecret,
+  newEntry,
+} from "./entry";
 import { addField, cleanText, joinExpiry } from "./entry-fields";
 import { SECRET, TEXT } from "./field-shapes";
 import type { Entry, Source } from "./import-model";
@@ -12,7 +20,6 @@ import {
 } from "./json";
 import { keyOf } from "./labels";
 import { addMembers } from "./packed-fields";
-import { mapLazily } from "./steps";
 
 export function bitwardenSource(file: JsonObject): Source {
   const items = asList(file.items);
@@ -52,6 +59,7 @@ function itemEntry(item: JsonObject, place: string): Entry {
     addField(entry, "Earlier password", asText(earlier.password), SECRET);
   }
   addNotes(entry, asText(item.notes));
+  hideNamedSecret(entry);
   return entry;
 }
 

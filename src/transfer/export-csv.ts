@@ -1,4 +1,7 @@
+import { concatBytes } from "@noble/hashes/utils.js";
+
 import type { Category, VaultRecord } from "../rules/model";
+import { inSlices, runAllSteps, type Steps } from "../rules/steps";
 import {
   guardFormula,
   linksCell,
@@ -17,23 +20,42 @@ export function exportCsv(
   categories: readonly Category[],
   records: readonly VaultRecord[],
 ): Uint8Array {
+  return runAllSteps(exportCsvInSteps(categories, records));
+}
+
+export function* exportCsvInSteps(
+  categories: readonly Category[],
+  records: readonly VaultRecord[],
+): Steps<Uint8Array> {
+  const encoder = new TextEncoder();
+  const rowsOf = rowWriter(categories);
+  const headings = `${BYTE_ORDER_MARK}${OWN_COLUMNS.join(",")}\r\n`;
+  const pieces = yield* inSlices(records, (slice) =>
+    encoder.encode(slice.map(rowsOf).join("")),
+  );
+  return concatBytes(encoder.encode(headings), ...pieces);
+}
+
+/** Remembers the record before, so that it can mark a twin. */
+function rowWriter(
+  categories: readonly Category[],
+): (record: VaultRecord) => string {
   const names = new Map(categories.map(({ id, name }) => [id, cell(name)]));
-  const lines = [BYTE_ORDER_MARK + OWN_COLUMNS.join(",")];
   let lastStart = "";
   let lastEnd = "";
-  for (const record of records) {
+  return (record) => {
     const start = `${names.get(record.categoryId) ?? ""},${cell(record.title)}`;
     let end = `${cell(record.notes)},${cell(linksCell(record.links))},${remindersCell(record.reminders)}`;
     if (start === lastStart && end === lastEnd) end += TWIN_MARK;
-    const fields = record.fields.length > 0 ? record.fields : NO_FIELD;
-    for (const { label, value } of fields) {
-      lines.push(`${start},${cell(label)},${cell(value)},${end}`);
-    }
     lastStart = start;
     lastEnd = end;
-  }
-  lines.push("");
-  return new TextEncoder().encode(lines.join("\r\n"));
+    return (record.fields.length > 0 ? record.fields : NO_FIELD)
+      .map(
+        ({ label, value }) =>
+          `${start},${cell(label)},${cell(value)},${end}\r\n`,
+      )
+      .join("");
+  };
 }
 
 function cell(text: string): string {

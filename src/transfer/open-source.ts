@@ -1,4 +1,5 @@
 import { succeed } from "../ports/result";
+import { type Steps, UNCOUNTED } from "../rules/steps";
 import { aegisSource } from "./aegis";
 import { bitwardenSource } from "./bitwarden";
 import { isLinkList, linkListSource } from "./code-links";
@@ -7,10 +8,10 @@ import type { Choices, ImportResult, Source } from "./import-model";
 import { asObject, parseJson } from "./json";
 import { isOwnTable, ownSource } from "./own-source";
 import { refusalOfBytes, refuse } from "./refusals";
-import type { Steps } from "./steps";
 import { findTable, isPlainText } from "./table";
 import { tableSource } from "./table-source";
 
+const BYTES_PER_STEP = 128 * 1024;
 const JSON_START = /^\s*(?:\{\s*(?:["}]|$)|\[\s*[{["\]])/;
 const WRAPPING = /^(?:```\w*|\/\/ [^,;\t\r\n]*)[\r\n]+/;
 const MARKUP_START = /^\s*<(?:\?xml|!doctype|html)/i;
@@ -22,7 +23,7 @@ export function* openSource(
 ): Steps<ImportResult<Source>> {
   const refusal = refusalOfBytes(bytes);
   if (refusal) return refusal;
-  const decoded = decode(bytes);
+  const decoded = yield* decode(bytes);
   if (decoded === null) return refuse("not-utf8");
   const text = unwrapped(decoded);
   if (MARKUP_START.test(text)) return refuse("unknown-format");
@@ -31,9 +32,16 @@ export function* openSource(
   return yield* openTable(text, choices);
 }
 
-function decode(bytes: Uint8Array): string | null {
+function* decode(bytes: Uint8Array): Steps<string | null> {
+  const decoder = new TextDecoder("utf-8", { fatal: true });
+  const pieces: string[] = [];
   try {
-    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+    for (let at = 0; at < bytes.length; at += BYTES_PER_STEP) {
+      const piece = bytes.subarray(at, at + BYTES_PER_STEP);
+      pieces.push(decoder.decode(piece, { stream: true }));
+      yield UNCOUNTED;
+    }
+    return pieces.join("") + decoder.decode();
   } catch {
     return null;
   }

@@ -1,6 +1,7 @@
 import { FIELD_TYPE_NAMES } from "../rules/field";
 import { parseLink } from "../rules/link";
 import { REMINDERS_MAX } from "../rules/record";
+import { mapLazily } from "../rules/steps";
 import type { Row } from "./csv-rows";
 import { newEntry } from "./entry";
 import { addExactField, addField } from "./entry-fields";
@@ -13,7 +14,6 @@ import {
   remindersOfCell,
   unguardFormula,
 } from "./own-format";
-import { mapLazily } from "./steps";
 import { rowProblem, type Table } from "./table";
 
 type OwnColumn = (typeof OWN_COLUMNS)[number];

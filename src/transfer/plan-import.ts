@@ -1,9 +1,9 @@
 import { blankCategory, categoryNameProblem } from "../rules/category";
 import type { Category, VaultRecord } from "../rules/model";
+import { STEP_SIZE, type Steps } from "../rules/steps";
 import { defaultCategoryIdFor, LOGINS, UNSORTED } from "./categories";
 import type { ImportedRecord } from "./import-model";
 import { codeKey, contentKey } from "./likeness";
-import { STEP_SIZE, type Steps } from "./steps";
 
 /** More than this is a column of something else, taken for folders. */
 export const MOST_NEW_CATEGORIES = 200;

@@ -1,5 +1,6 @@
 import { succeed } from "../ports/result";
 import { fitsIn, RECORD_MAX_BYTES } from "../rules/size-limit";
+import { runAllSteps, STEP_SIZE, type Steps } from "../rules/steps";
 import { isBlank, recordOf } from "./entry-record";
 import type {
   Choices,
@@ -10,7 +11,6 @@ import type {
 } from "./import-model";
 import { openSource } from "./open-source";
 import { IMPORT_MAX_RECORDS, refuse } from "./refusals";
-import { runAllSteps, STEP_SIZE, type Steps } from "./steps";
 
 /** Room for each id or time that a record gains in the vault. */
 const ID_BYTES = 36;

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import type { VaultRecord } from "../../src/rules/model";
+import { runAllSteps } from "../../src/rules/steps";
 import type { Choices, Reading } from "../../src/transfer/import-model";
 import {
   type Contents,
@@ -8,7 +9,6 @@ import {
   planImport,
 } from "../../src/transfer/plan-import";
 import { readImport } from "../../src/transfer/read-import";
-import { runAllSteps } from "../../src/transfer/steps";
 
 export function read(text: string, choices?: Choices): Reading {
   const result = readImport(new TextEncoder().encode(text), choices);

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { JobProgress } from "../../parts/JobProgress";
 import { PinGate } from "../../parts/PinGate";
 import { countOf } from "../../rules/plural";
 import { useSnapshot } from "../../session/context";
@@ -17,8 +18,16 @@ const TITLE = "Export CSV";
 
 export function ExportScreen({ navigation }: ScreenProps<"Export">): ReactNode {
   const { records, damagedPages } = useSnapshot();
-  const { stage, askPin, backToWarning, share } = useExport();
+  const { stage, progress, cancel, askPin, backToWarning, share } = useExport();
   const leave = (): void => navigation.goBack();
+
+  if (progress) {
+    return (
+      <Screen title={TITLE} onBack={leave}>
+        <JobProgress label="Writing" progress={progress} onCancel={cancel} />
+      </Screen>
+    );
+  }
 
   if (stage.name === "pin") {
     return (

@@ -1,10 +1,11 @@
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useEffect, useMemo, useState } from "react";
 
 import { RecordRow } from "../../parts/RecordRow";
 import { TabScreen } from "../../parts/TabScreen";
 import { countOf } from "../../rules/plural";
 import { prepareSearch, searchRecords } from "../../rules/search";
 import { useSelected, useVault } from "../../session/context";
+import { runWhenIdle } from "../../session/paced";
 import type { ScreenProps } from "../../session/route-types";
 import { useEditGuard } from "../../session/useAccess";
 import { EmptyState } from "../../ui/EmptyState";
@@ -75,6 +76,7 @@ function Searchable({ children }: { children: ReactNode }): ReactNode {
   // Not deferred: FlashList breaks if a render with new data is abandoned.
   const query = typed.trim();
   const found = useMemo(() => searchRecords(records, query), [records, query]);
+  useEffect(() => runWhenIdle(prepareSearch(records)), [records]);
 
   return (
     <List
@@ -87,7 +89,6 @@ function Searchable({ children }: { children: ReactNode }): ReactNode {
             label="Search records"
             value={typed}
             onChangeText={setTyped}
-            onFocus={() => prepareSearch(records)}
           />
           {query === "" ? (
             children

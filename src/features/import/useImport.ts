@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { useNewId, useOpenVault, usePorts } from "../../session/context";
 import { editFailureText } from "../../session/failure-text";
+import { letScreenDraw, runPaced } from "../../session/paced";
 import { useJob } from "../../session/useJob";
 import type { Choices, Reading } from "../../transfer/import-model";
 import { type ImportPlan, planImport } from "../../transfer/plan-import";
@@ -9,7 +10,6 @@ import { readImportInSteps } from "../../transfer/read-import";
 import { useToast } from "../../ui/useToast";
 import type { Job, Progress } from "../../vault/api";
 import { type Input, pickInput } from "./input";
-import { letScreenDraw, runPaced } from "./paced";
 
 export interface Preview {
   readonly input: Input;

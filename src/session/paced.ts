@@ -1,8 +1,9 @@
-import type { Steps } from "../../transfer/steps";
-import type { Job } from "../../vault/api";
+import type { Unsubscribe } from "../ports/system";
+import { type Steps, TURN_MS } from "../rules/steps";
+import type { Job } from "../vault/api";
 
-/** The longest that the screen waits for its next turn. */
-const TURN_MS = 40;
+/** Half a frame. */
+const IDLE_TURN_MS = 8;
 
 export function letScreenDraw(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
@@ -23,4 +24,15 @@ export async function runPaced<Value>(
     restedAt = performance.now();
   }
   return null;
+}
+
+/** Runs steps that nobody waits for, between frames. Gives a way to stop. */
+export function runWhenIdle(steps: Steps<void>): Unsubscribe {
+  let timer = setTimeout(takeTurn, 0);
+  function takeTurn(): void {
+    const endsAt = performance.now() + IDLE_TURN_MS;
+    while (performance.now() < endsAt) if (steps.next().done) return;
+    timer = setTimeout(takeTurn, 0);
+  }
+  return () => clearTimeout(timer);
 }
