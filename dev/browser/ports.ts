@@ -39,7 +39,10 @@ export const vaultPorts: VaultPorts = {
   files,
   secrets,
   biometrics,
-  bytes: createBytes(base64),
+  bytes: createBytes({
+    ...base64,
+    toText: (bytes) => new TextDecoder().decode(bytes),
+  }),
   clock,
 };
 

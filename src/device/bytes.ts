@@ -3,10 +3,10 @@ import { CryptoDigestAlgorithm, digest, getRandomValues } from "expo-crypto";
 import type { NativeBytes } from "../ports/system";
 
 export function createBytes(
-  base64: Pick<NativeBytes, "toBase64" | "fromBase64">,
+  encodings: Pick<NativeBytes, "toBase64" | "fromBase64" | "toText">,
 ): NativeBytes {
   return {
-    ...base64,
+    ...encodings,
     random: (length) => getRandomValues(new Uint8Array(length)),
     sha256: async (bytes) =>
       new Uint8Array(

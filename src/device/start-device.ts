@@ -1,6 +1,9 @@
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { fromByteArray, toByteArray } from "react-native-quick-base64";
-import { install as installWebCrypto } from "react-native-quick-crypto";
+import {
+  bufferToString,
+  install as installWebCrypto,
+} from "react-native-quick-crypto";
 
 import { nativeSystem } from "../../modules/papertin-system/native-system";
 import type { Ports } from "../ports/ports";
@@ -39,6 +42,8 @@ export function startDevice(): Omit<Ports, "billing"> {
     bytes: createBytes({
       toBase64: (bytes) => fromByteArray(bytes),
       fromBase64: (text) => toByteArray(text),
+      // The copy has a buffer of its own, where a view may share a larger one.
+      toText: (bytes) => bufferToString(new Uint8Array(bytes).buffer, "utf8"),
     }),
     clock,
     lifecycle,

@@ -11,6 +11,8 @@ export interface NativeBytes {
   sha256(bytes: Uint8Array): Promise<Uint8Array>;
   toBase64(bytes: Uint8Array): string;
   fromBase64(text: string): Uint8Array;
+  /** For valid UTF-8 only. A phone's TextDecoder is slow JavaScript. */
+  toText(bytes: Uint8Array): string;
 }
 
 /**

@@ -43,6 +43,7 @@ export const nodeBytes: NativeBytes = {
       "base64",
     ),
   fromBase64: (text) => Buffer.from(text, "base64"),
+  toText: (bytes) => new TextDecoder().decode(bytes),
 };
 
 export function fakePhone(): FakePhone {

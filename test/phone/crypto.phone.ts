@@ -43,6 +43,8 @@ it("derives the PIN key through quick-crypto as OpenSSL would", async () => {
 it("encodes and hashes only the bytes of a view", async () => {
   const abc = Uint8Array.of(0, 97, 98, 99, 0).subarray(1, 4);
   expect(bytes.toBase64(abc)).toBe("YWJj");
+  expect(bytes.toText(abc)).toBe("abc");
+  expect(bytes.toText(Uint8Array.of(0xe2, 0x82, 0xa6))).toBe("₦");
   expect(bytes.fromBase64("YWJj")).toEqual(abc.slice());
   expect(Buffer.from(await bytes.sha256(abc)).toString("hex")).toBe(
     "ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad",

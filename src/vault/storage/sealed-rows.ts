@@ -51,7 +51,7 @@ export async function openRow<Value>(
   if (!text) return null;
   try {
     const opened = await unseal(key, slot.name, ports.bytes.fromBase64(text));
-    return opened && (JSON.parse(new TextDecoder().decode(opened)) as Value);
+    return opened && (JSON.parse(ports.bytes.toText(opened)) as Value);
   } catch {
     return null;
   }

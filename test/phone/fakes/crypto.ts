@@ -69,11 +69,19 @@ function hkdf(
   return copyOf(new Uint8Array(bits));
 }
 
+function bufferToString(
+  buffer: ArrayBuffer,
+  ...part: [encoding: BufferEncoding, start: number, end: number]
+) {
+  return Buffer.from(viewOf(buffer)).toString(...part);
+}
+
 const HYBRID_OBJECTS: Record<string, () => object> = {
   CipherFactory: () => ({ createCipher }),
   Hkdf: () => ({ deriveKeySync: hkdf }),
   KeyObjectHandle: createKeyHandle,
   Pbkdf2: () => ({ pbkdf2 }),
+  Utils: () => ({ bufferToString }),
 };
 
 /** Node's OpenSSL under quick-crypto's own WebCrypto, which runs for real. */
