@@ -1,8 +1,7 @@
+import { TURN_MS } from "../../rules/steps";
 import type { Job, Progress } from "../api";
+import { CancelledError } from "../outcome";
 import { createPacer } from "../pacer";
-
-/** The longest that work may keep the screen from drawing and taking a tap. */
-const TURN_MS = 80;
 
 /** Counts work as done. Gives false once the job has been cancelled. */
 export type Counter = (done: number) => Promise<boolean>;
@@ -31,5 +30,18 @@ export function createCounter(
       turnStart = Date.now();
     }
     return !job.signal.aborted;
+  };
+}
+
+/** Counts up to a share of the total. Throws once the job has been cancelled. */
+export function countByShare(
+  count: Counter,
+  total: number,
+): (share: number) => Promise<void> {
+  let done = 0;
+  return async (share) => {
+    const more = Math.floor(share * total) - done;
+    done += more;
+    if (!(await count(more))) throw new CancelledError();
   };
 }

@@ -125,7 +125,8 @@ function totalChars(entries: readonly Entry[]): number {
 
 const measured = new WeakMap<Entry, number>();
 
-function charsOf(entry: Entry): number {
+/** Remembered, so a large change can be measured ahead, a piece at a time. */
+export function charsOf(entry: Entry): number {
   const chars = measured.get(entry) ?? JSON.stringify(packEntry(entry)).length;
   measured.set(entry, chars);
   return chars;

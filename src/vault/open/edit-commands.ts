@@ -1,7 +1,7 @@
 import { DONE, fail, type Result, succeed } from "../../ports/result";
 import { accessAt } from "../../rules/access";
 import type { ImportBatch, Job, OpenVault, WriteFailure } from "../api";
-import { createCounter } from "../archive/counter";
+import { countByShare, createCounter } from "../archive/counter";
 import { counted } from "../ledger/backup-health";
 import {
   deleteForGood,
@@ -12,7 +12,7 @@ import { deleteCategory, saveCategory } from "../ledger/category-changes";
 import { importRecords, undoImport } from "../ledger/import-changes";
 import type { Change, Ledger } from "../ledger/ledger";
 import { saveRecord } from "../ledger/record-changes";
-import { asCancelled, CancelledError } from "../outcome";
+import { asCancelled } from "../outcome";
 import { endedDraftRow, isDraftOf, withFilesSaved } from "../storage/desk";
 import type { CommitOptions } from "../storage/ledger-store";
 import {
@@ -111,12 +111,7 @@ function applyImport(
 ): Applied<"invalid" | "too-large" | "cancelled"> {
   const total = batch.records.length;
   const count = createCounter(job, "writing", total);
-  function onStaged(share: number): void {
-    const done = Math.floor(share * total);
-    job.onProgress({ stage: "writing", done, total });
-    if (job.signal.aborted) throw new CancelledError();
-  }
   return apply(open, (ledger) => importRecords(ledger, batch, count), {
-    onStaged,
+    onStaged: countByShare(count, total),
   }).catch(asCancelled);
 }

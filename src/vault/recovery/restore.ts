@@ -13,6 +13,7 @@ import type {
   Job,
 } from "../api";
 import type { ArchiveContents } from "../archive/contents";
+import { countByShare, createCounter } from "../archive/counter";
 import { readArchive } from "../archive/read";
 import { beginErasing, finishErasing } from "../erasing";
 import { establish, type Established, newKeyed } from "../establish";
@@ -20,12 +21,7 @@ import { NEVER_BACKED_UP } from "../ledger/backup-health";
 import type { Entry } from "../ledger/entry";
 import type { Change } from "../ledger/ledger";
 import { byRecordId } from "../ledger/pages";
-import {
-  asCancelled,
-  asWriteFailure,
-  bestEffort,
-  CancelledError,
-} from "../outcome";
+import { asCancelled, asWriteFailure, bestEffort } from "../outcome";
 import { writeAttachmentFile } from "../storage/attachments";
 import { removeFiles } from "../storage/files";
 import { newAttachmentName } from "../storage/layout";
@@ -90,9 +86,9 @@ async function stage(
   const replaced = found.kind === "vault" ? found.header : null;
   const trialStart = earlier(contents.trialStart, replaced?.trialStart);
   const change = changeOf({ ...contents, trialStart }, staging);
-  const established = await establish(vault, credentials, change, () => {
-    if (job.signal.aborted) throw new CancelledError();
-  });
+  const total = contents.records.length;
+  const onStaged = countByShare(createCounter(job, "writing", total), total);
+  const established = await establish(vault, credentials, change, onStaged);
   if (replaced) await bestEffort(clearKeyStore(ports, replaced));
   return succeed({ ...established, summary });
 }

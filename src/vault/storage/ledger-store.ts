@@ -10,6 +10,7 @@ import { listPages } from "../ledger/listing";
 import {
   allEntries,
   byRecordId,
+  charsOf,
   type Page,
   type PageRef,
 } from "../ledger/pages";
@@ -31,6 +32,10 @@ import {
   sealRows,
 } from "./sealed-rows";
 
+/** Each is a few milliseconds of work, after which the screen may draw. */
+const ENTRIES_PER_STEP = 500;
+const ROWS_PER_STEP = 4;
+
 /** The sealed row that says which pages make up the vault. */
 interface Index extends Facts {
   readonly revision: string;
@@ -41,7 +46,7 @@ export interface CommitOptions {
   /** Written in the same transaction. */
   readonly alongside?: Rows;
   /** Hears how much of the change is ready, from 0 to 1. Throws to stop it. */
-  readonly onStaged?: (share: number) => void;
+  readonly onStaged?: (share: number) => Promise<void>;
   /** Sees what the ledger is to become before any of it is written. */
   readonly prepare?: (next: Ledger) => Promise<void>;
 }
@@ -112,12 +117,15 @@ export function createLedgerStore(
     { alongside, onStaged, prepare }: CommitOptions = {},
   ): Promise<void> {
     await assertCurrent();
+    if (onStaged) await measure(change, () => onStaged(0));
     const next = applyChange(get(), change, revision);
     await prepare?.(next);
     const { ahead, together } = planWrite(vault.id, get(), next, change);
     try {
-      await stage(vault, ahead, onStaged);
-      const sealed = await sealRows(vault, together);
+      const seal = sealerOf(vault, ahead.length + together.length, onStaged);
+      for (const batch of inBatches(ahead))
+        await rows.setMany(await seal(batch));
+      const sealed = await seal(together);
       await commitRows(rows, { ...sealed, ...alongside }, indexKey);
       indexText = sealed[indexKey] ?? null;
     } catch (error) {
@@ -164,17 +172,35 @@ function planWrite(
     : { ahead: [], together: replaced.concat(added) };
 }
 
-async function stage(
-  vault: Keyed,
-  ahead: readonly Filled[],
-  onStaged: CommitOptions["onStaged"],
+async function measure(
+  { entries }: Change,
+  pause: () => Promise<void>,
 ): Promise<void> {
-  const batches = inBatches(ahead);
-  for (const [position, batch] of batches.entries()) {
-    onStaged?.(position / batches.length);
-    await vault.ports.rows.setMany(await sealRows(vault, batch));
+  for (const some of inBatches(
+    [...(entries?.values() ?? [])],
+    ENTRIES_PER_STEP,
+  )) {
+    for (const entry of some) if (entry) charsOf(entry);
+    await pause();
   }
-  onStaged?.(1);
+}
+
+/** Seals a few rows at a time, and tells what share of `total` is done. */
+function sealerOf(
+  vault: Keyed,
+  total: number,
+  onStaged: CommitOptions["onStaged"],
+): (rows: readonly Filled[]) => Promise<Rows> {
+  let done = 0;
+  return async (rows) => {
+    const sealed: Rows = {};
+    for (const some of inBatches(rows, ROWS_PER_STEP)) {
+      Object.assign(sealed, await sealRows(vault, some));
+      done += some.length;
+      await onStaged?.(done / total);
+    }
+    return sealed;
+  };
 }
 
 function pageRow(id: string, page: Page): Filled {
