@@ -54,9 +54,10 @@ export function shiftDay(
   return dayjs(day).add(amount, unit).format(DAY_FORMAT);
 }
 
-/** Takes a month as `YYYY-MM`. */
+/** Takes a month as `YYYY-MM`. In UTC, since local time is slow on Hermes. */
 export function lastDayOf(month: string): string {
-  return `${month}-${dayjs(month).daysInMonth()}`;
+  const end = Date.UTC(Number(month.slice(0, 4)), Number(month.slice(5)), 0);
+  return `${month}-${new Date(end).getUTCDate()}`;
 }
 
 export function daysBetween(from: string, to: string): number {
