@@ -8,7 +8,7 @@ function shownButton(name: string): HTMLElement | undefined {
   return [...document.querySelectorAll<HTMLElement>("[role=button]")].findLast(
     (button) =>
       (button.ariaLabel ?? button.textContent) === name &&
-      button.checkVisibility(),
+      button.checkVisibility({ visibilityProperty: true }),
   );
 }
 

@@ -17,6 +17,12 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its size, as on a phone. Without one, its list
+         measures each row as zero and mounts hundreds more. */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
