@@ -1,5 +1,7 @@
 import type { Result } from "../src/ports/result";
-import type { OpenVault, Vault } from "../src/vault/api";
+import type { Job, OpenVault, Vault } from "../src/vault/api";
+
+export const UNWATCHED: Job = { signal: { aborted: false }, onProgress() {} };
 
 /** For tools, which have no screen on which to word a failure. */
 export function valueOf<Value>(result: Result<Value, string>): Value {

@@ -1,5 +1,6 @@
 import type { Plan } from "../../src/ports/billing";
 import type { Alert } from "../../src/ports/system";
+import type { VaultRecord } from "../../src/rules/model";
 import type { Snapshot } from "../../src/vault/api";
 import type { RecordSeed } from "../seed";
 
@@ -18,6 +19,8 @@ export type PlanChoice = Plan | "none" | "lapsed";
 export interface DevControls {
   /** Replaces any vault with an open one under the test PIN and phrase. */
   loadVault(contents: "sample" | readonly RecordSeed[]): Promise<void>;
+  /** Adds whole records in one write, for vaults too large to seed. */
+  addRecords(records: readonly VaultRecord[]): Promise<void>;
   snapshot(): Snapshot;
   lock(): Promise<void>;
 
@@ -29,6 +32,7 @@ export interface DevControls {
   setPlan(plan: PlanChoice): Promise<void>;
   wipeKeyStore(): void;
 
+  storedFiles(): Promise<string[]>;
   pendingAlerts(): Alert[];
   tapAlert(alert: Alert): void;
   sharedText(): string | null;

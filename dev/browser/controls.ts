@@ -1,6 +1,6 @@
 import type { StoreEntitlement } from "../../src/ports/billing";
 import type { Vault } from "../../src/vault/api";
-import { openVaultOf, valueOf } from "../expect";
+import { openVaultOf, UNWATCHED, valueOf } from "../expect";
 import { subscriptionFrom } from "../local-billing";
 import { fillWithSamples } from "../sample-vault";
 import { createTestVault, saveSeed } from "../seed";
@@ -8,6 +8,7 @@ import type { DevControls, PlanChoice } from "./controls-api";
 import { vaultPorts } from "./ports";
 import { clock, shiftClock } from "./stand-ins/clock";
 import { conditions } from "./stand-ins/conditions";
+import { files } from "./stand-ins/files";
 import { wipeKeyStore } from "./stand-ins/key-store";
 import { pendingAlerts, tapAlert } from "./stand-ins/notifications";
 import { sharedText } from "./stand-ins/outbox";
@@ -26,6 +27,10 @@ export function createControls(vault: Vault): DevControls {
       if (contents === "sample") return fillWithSamples(open, vaultPorts);
       for (const seed of contents) await saveSeed(open, vaultPorts, seed);
     },
+    async addRecords(records) {
+      const batch = { categories: [], records };
+      valueOf(await openVaultOf(vault).importRecords(batch, UNWATCHED));
+    },
     snapshot: () => openVaultOf(vault).snapshot.get(),
     lock: () => vault.lock(),
     setConditions: (change) =>
@@ -41,6 +46,7 @@ export function createControls(vault: Vault): DevControls {
       valueOf(saved);
     },
     wipeKeyStore,
+    storedFiles: () => files.list(),
     pendingAlerts,
     tapAlert,
     sharedText: sharedText.get,
