@@ -196,3 +196,24 @@ test("Bitwarden's packed fields and addresses come apart, and an unusable key is
   });
   expect(warnings[0]?.reason).toContain("Steam codes are not supported");
 });
+
+test("two CRs before each LF leave nothing on a password", () => {
+  const text = `name,url,username,password\r\r\nMail,${SITE},ada,hunter2\r\r\n`;
+  expect(valuesOf(read(text).records[0]).hidden).toEqual({
+    Password: "hunter2",
+  });
+});
+
+test("a card from 1Password 7 on a Mac is read, despite the quoting of its tags", () => {
+  const { format, records } = read(
+    [
+      '"Created Date","number(ccnum)","Tags","Title","Type","verification number(cvv)",',
+      '"1700000000","4111111111111111","{(\n    \\"Our home\\",\n    Ada\n)}","Visa","Credit Card","027",',
+    ].join("\n"),
+  );
+  expect(format).toBe("1Password");
+  expect(valuesOf(records[0])).toEqual({
+    shown: { Tags: "Our home, Ada" },
+    hidden: { "Card number": "4111111111111111", CVV: "027" },
+  });
+});

@@ -12,8 +12,8 @@ export interface AppLayout {
   readonly roles?: Roles;
   /** The folder that holds everything, which is no use as a category. */
   readonly rootFolder?: RegExp;
-  /** An inner name that follows each heading, and is no use in a label. */
-  readonly headingTail?: RegExp;
+  /** An inner name beside each heading, which is no use in a label. */
+  readonly innerName?: RegExp;
   /** The cell that marks a row as a folder and not an item. */
   readonly folderMark?: { readonly role: ColumnRole; readonly value: string };
 }
@@ -34,6 +34,15 @@ const COMMON_ROLES: Roles = [
   ],
   ["fields", "customfields"],
 ];
+
+const ONE_PASSWORD_7: Omit<AppLayout, "marks"> = {
+  app: "1Password",
+  innerName: /\(\w+\)$|^(?:name |address |internet )?\d+: /i,
+  roles: [
+    ["kind", "type"],
+    ["skip", "uuid scope autosubmit ainfo createddate modifieddate"],
+  ],
+};
 
 /** The first whose marks are all present is the one. */
 const LAYOUTS: readonly AppLayout[] = [
@@ -69,15 +78,8 @@ const LAYOUTS: readonly AppLayout[] = [
     marks: "title favorite archived",
     roles: [["skip", "favorite archived"]],
   },
-  {
-    app: "1Password",
-    marks: "title uuid",
-    headingTail: /\(\w+\)$/,
-    roles: [
-      ["kind", "type"],
-      ["skip", "uuid scope autosubmit ainfo createddate modifieddate"],
-    ],
-  },
+  { ...ONE_PASSWORD_7, marks: "title uuid" },
+  { ...ONE_PASSWORD_7, marks: "title numberccnum" },
   {
     app: "Proton Pass",
     marks: "createtime modifytime",

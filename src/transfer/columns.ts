@@ -9,13 +9,14 @@ import { shapeOfLabel } from "./field-shapes";
 import type { Choices, Column, ColumnRole } from "./import-model";
 import { keyOf, labelOf } from "./labels";
 import { isCardNumber, mentionsSecret } from "./secret-signs";
-import { MOST_COLUMNS, rowProblem, type Table } from "./table";
+import { isKnownHeading, MOST_COLUMNS, rowProblem, type Table } from "./table";
 import { readDay } from "./typed-dates";
 
 const VALUES_TO_JUDGE = 30;
 const EXAMPLE_LENGTH = 60;
 const NO_NAME = /^(?:[\d\s+.,/-]+|true|false|yes|no)$/i;
 const NOT_PROSE = /[\d!#$%*=^_~]|[a-z][A-Z]/;
+const MONEY = /^[₦£$€] ?\d[\d,.]*$/;
 const UNSHOWN: readonly ColumnRole[] = [
   "secret",
   "cardNumber",
@@ -39,9 +40,12 @@ export function readColumns(
   layout: AppLayout,
   { roles = {} }: Choices,
 ): Column[] {
+  // A first row with no known heading may be a record, above plain passwords.
+  const showsProse =
+    layout === SPREADSHEET && (table.headings?.some(isKnownHeading) ?? false);
   const guesses = sampleColumns(table, layout).map((column) => ({
     ...column,
-    role: roleOf(column, layout),
+    role: roleOfHeading(column, layout) ?? roleOfValues(column, showsProse),
   }));
   const hasChosenTitle = Object.values(roles).includes("title");
   const title = hasChosenTitle ? undefined : titleColumn(guesses, layout);
@@ -53,7 +57,7 @@ export function readColumns(
   });
 }
 
-function sampleColumns(table: Table, { headingTail }: AppLayout): Sampled[] {
+function sampleColumns(table: Table, { innerName }: AppLayout): Sampled[] {
   const { headings, body } = table;
   const samples = Array.from({ length: MOST_COLUMNS }, (): string[] => []);
   const width = Math.min(headings?.length ?? MOST_COLUMNS, MOST_COLUMNS);
@@ -71,32 +75,30 @@ function sampleColumns(table: Table, { headingTail }: AppLayout): Sampled[] {
     const heading = headings?.[index]?.trim() ?? "";
     if (heading === "" && values.length === 0) return [];
     const label =
-      labelOf(heading.replace(headingTail ?? "", "")) || `Column ${index + 1}`;
+      labelOf(heading.replace(innerName ?? "", "")) || `Column ${index + 1}`;
     return { index, key: keyOf(heading), label, values };
   });
 }
 
-function roleOf(column: Sampled, layout: AppLayout): ColumnRole {
+function roleOfHeading(column: Sampled, layout: AppLayout): ColumnRole | null {
   const listed = listedRole(layout, column.key);
-  // "Yes" under "2FA" is valid Base32, and would give codes that mean nothing.
-  const isYesOrNo =
-    listed === "code" && layout === SPREADSHEET && all(column, isShortWord);
-  if (listed) return isYesOrNo ? "text" : listed;
+  if (listed) return listed;
   const shape = shapeOfLabel(column.label);
-  if (!shape) return roleOfValues(column, layout);
+  if (!shape) return null;
   return shape.type === "number" && shape.isSecret ? "secret" : shape.type;
 }
 
 /** Under a heading that says nothing, only what is plainly harmless shows. */
-function roleOfValues(column: Sampled, layout: AppLayout): ColumnRole {
+function roleOfValues(column: Sampled, showsProse: boolean): ColumnRole {
   if (all(column, (value) => /^otpauth:/i.test(value))) return "code";
   if (all(column, (value) => /^(?:https?:|www\.)/i.test(value))) return "link";
   if (all(column, isCardNumber)) return "cardNumber";
   if (all(column, isWrittenDate)) return "date";
   const isProse =
-    layout === SPREADSHEET &&
+    showsProse &&
     column.key !== "" &&
-    all(column, (value) => !NOT_PROSE.test(value));
+    !couldBePasswords(column) &&
+    all(column, (value) => MONEY.test(value) || !NOT_PROSE.test(value));
   return isProse ? "text" : "secret";
 }
 
@@ -104,8 +106,9 @@ function all({ values }: Sampled, test: (value: string) => boolean): boolean {
   return values.length > 0 && values.every(test);
 }
 
-function isShortWord(value: string): boolean {
-  return /^\D{1,9}$/.test(value);
+function couldBePasswords(column: Sampled): boolean {
+  const isEachDifferent = new Set(column.values).size === column.values.length;
+  return isEachDifferent && all(column, (value) => /^[a-z]{6,}$/.test(value));
 }
 
 function isWrittenDate(value: string): boolean {

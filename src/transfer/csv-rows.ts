@@ -1,10 +1,10 @@
 import Papa from "papaparse";
 
 import { succeed } from "../ports/result";
+import { type Steps, UNCOUNTED } from "../rules/steps";
 import { type Dialect, dialectOf } from "./csv-dialect";
 import type { ImportResult } from "./import-model";
 import { refuse } from "./refusals";
-import { type Steps, UNCOUNTED } from "./steps";
 
 export interface Row {
   /** As a spreadsheet would number it. */
@@ -13,6 +13,13 @@ export interface Row {
   /** A stray quotation mark has run some of its cells together. */
   readonly isBroken: boolean;
 }
+
+/** LastPass on Windows has written two CRs before each LF. */
+const LINE_END = /\r\r?$/;
+
+/** 1Password 7 on a Mac lists an item's tags in a cell that is not valid CSV. */
+const MAC_1PASSWORD = /^.*"number\(ccnum\)"/;
+const MAC_TAGS = /"\{\(\s([^{}]*)\)\}"/g;
 
 const ROWS_PER_STEP = 10_000;
 
@@ -37,7 +44,7 @@ export function* readRows(text: string): Steps<ImportResult<Row[]>> {
   const rows: Row[] = [];
   let number = 0;
   // A space after the very last quotation mark would count as a stray one.
-  let rest = text.slice(start) + newline;
+  let rest = withPlainTags(text.slice(start)) + newline;
   while (number < MOST_ROWS) {
     const { data, errors, meta } = Papa.parse<string[]>(rest, options);
     const broken = new Set(errors.map(({ row = 0 }) => data[row]));
@@ -61,9 +68,18 @@ export function* readRows(text: string): Steps<ImportResult<Row[]>> {
   return refuse("too-many-records");
 }
 
+function withPlainTags(text: string): string {
+  if (!MAC_1PASSWORD.test(text)) return text;
+  return text.replace(
+    MAC_TAGS,
+    (_, tags: string) => `"${tags.replace(/\\*"/g, "").replace(/\s+/g, " ")}"`,
+  );
+}
+
 /** Takes off the spacing and the CR that the parser leaves on cells. */
 function unpad(cells: string[], { isPadded }: Dialect): string[] {
   const last = cells.at(-1);
-  if (last?.endsWith("\r")) cells[cells.length - 1] = last.slice(0, -1);
+  if (last?.endsWith("\r"))
+    cells[cells.length - 1] = last.replace(LINE_END, "");
   return isPadded ? cells.map((cell) => cell.replace(/^ /, "")) : cells;
 }

@@ -16,9 +16,7 @@ import { readDay, readMonth } from "./typed-dates";
 const NOT_PLAIN = /[^ -~]/;
 const CONTROLS = /[^\t\n -~\u00a0-\uffff]/g;
 const DIGITS = /^\d[\d -]*$/;
-const MONTH_AND_YEAR = /^\d\d\/\d\d$/;
-const IDENTITY_NAME = /\b(?:bvn|nin)\b/i;
-const IDENTITY_NUMBER = /^(?:\d[ -]?){11}$/;
+const MONTH_AND_YEAR = /^\d\d ?\/ ?\d\d$/;
 const EXPONENT = /^\d(?:[.,]\d+)?E\+\d{1,3}$/i;
 
 /** Spreadsheets keep 15 digits of a number and write zeros for the rest. */
@@ -115,17 +113,4 @@ export function joinExpiry({ fields }: Entry): void {
   if (value === null) return;
   fields[fields.indexOf(month)] = { ...TEXT, label: "Expiry", value };
   fields.splice(fields.indexOf(year), 1);
-}
-
-/** A row can say "NIN" in one cell and give the number under a harmless heading. */
-export function hideIdentityNumbers({ title, fields }: Entry): void {
-  const isNamed =
-    IDENTITY_NAME.test(title) ||
-    fields.some(({ value }) => IDENTITY_NAME.test(value));
-  if (!isNamed) return;
-  for (const [index, field] of fields.entries()) {
-    if (field.type !== "phone" && IDENTITY_NUMBER.test(field.value)) {
-      fields[index] = { ...field, isSecret: true };
-    }
-  }
 }

@@ -1,7 +1,8 @@
 import { parseLink } from "../rules/link";
+import type { FieldValue } from "../rules/model";
 import { otpSettingsOf, parseOtpSetup } from "../rules/otp";
 import { addField, cleanText } from "./entry-fields";
-import { SECRET, TEXT } from "./field-shapes";
+import { SECRET, shapeOfLabel, TEXT } from "./field-shapes";
 import type { Entry } from "./import-model";
 import { asList, asObject, asText, parseJson } from "./json";
 import { mentionsSecret, showsSecret } from "./secret-signs";
@@ -9,6 +10,11 @@ import { mentionsSecret, showsSecret } from "./secret-signs";
 /** What apps write where an item has no address. */
 const NO_ADDRESS = /^(?:https?:\/\/(?:sn)?)?$/i;
 const BETWEEN_ADDRESSES = /\n|(?:[,;] ?| )(?=[a-z]{2,20}:\/\/|www\.)/i;
+
+const SECRET_NAME =
+  /\b(?:bvn|nin)\b|\b(?:pass(?:word|code|phrase)|pwd?|pin|puk|cv[vc]|(?:alarm|backup|door|gate|recovery|safe) code)s?$/i;
+/** As long as a CVV, a PIN, or a BVN or NIN. */
+const SECRET_DIGITS = /^(?:\d{3,6}|(?:\d[ -]?){11})$/;
 
 /** A shorter secret turns up in a note by chance. */
 const SHORTEST_TELLING = 6;
@@ -47,6 +53,27 @@ export function addNotes(entry: Entry, text: string): void {
   );
   if (repeatsSecret || mentionsSecret(notes)) hide(entry, "Note", notes);
   else entry.notes = `${entry.notes}\n${notes}`.trim();
+}
+
+/** A row can say "ATM PIN" in one cell and give it under any other heading. */
+export function hideNamedSecret(entry: Entry): void {
+  const { title, fields, notes } = entry;
+  const isNamed =
+    SECRET_NAME.test(title) ||
+    fields.some(({ value, isSecret }) => !isSecret && SECRET_NAME.test(value));
+  if (!isNamed) return;
+  if (notes && !fields.some(({ isSecret }) => isSecret)) {
+    entry.notes = "";
+    hide(entry, "Note", notes);
+  }
+  for (const [index, field] of fields.entries()) {
+    if (couldBeSecret(field)) fields[index] = { ...field, isSecret: true };
+  }
+}
+
+function couldBeSecret({ label, type, value }: FieldValue): boolean {
+  if (type === "phone" || SECRET_NAME.test(value)) return false;
+  return SECRET_DIGITS.test(value) || (type === "text" && !shapeOfLabel(label));
 }
 
 /** The whole text moves, since cutting the secret out could cut it wrongly. */

@@ -27,37 +27,41 @@ const SECRETS: readonly Rule[] = [
     { type: "number", isSecret: true },
   ],
   [
-    /pass ?(?:word|wort|code|phrase|key)|secret|pins?\b|\b(?:pass|passe|passwd|pwd?|pword|p w|bvn|nin|puk|ssn|keys?|tokens?|seed|phrase|recovery|backup|security|answers?|memorable|maiden|combination|otp|totp|kennwort|contrasena|senha)\b/,
+    /pass ?(?:word|wort|code|phrase|key)|secret|pins?\b|\b(?:pass|passe|pa?s+w\w*|pwd?|pword|p w|bvn|nin|puk|ssn|keys?|tokens?|seed|phrase|recovery|backup|security|answers?|credentials?|(?:log ?[io]n|sign ?in) (?:details|info)|memorable|maiden|combination|otp|totp|kennwort|contrasena|senha)\b/,
     SECRET,
   ],
 ];
 
 /** A label is harmless only if it is made of these words and no others. */
 const HARMLESS_WORDS = new Set(
-  `a ac acc account acct address agent alias amount and apartment at authority
-  balance band bank belongs bic billing birth birthdate birthday bouquet branch
-  brand broker building by c cardholder category certificate chassis city claims
-  class color colour company contact cost country county cover currency customer
-  date day decoder department description disco distribution distributor dob document driver
-  drivers driving dstv due e electricity email emergency employer end ends engine
-  evening excess exp expiration expire expires expiry family fax first floor
-  folder for from full gas gender given gotv helpline holder home host hostname
-  iban insurance insured insurer issue issued issuer issuing iuc job kind label
-  language last licence license line location login mail make member membership meter
-  middle mobile model month monthly mot mpan mprn name names nationality network
-  next ni no nuban num number occupation of office on or organisation organization
-  owner package paid paper passport payment personal phone place plan plate
-  policy policyholder port postcode premium price profile province provider
-  purchase realm recipient ref reference reg region registration renewal renews
-  routing second serial server service sex site smartcard ssid start state status
-  street subscription supplier supply support surname swift tag tags tariff tel
-  telephone timezone title to town tracking type until url user username valid vehicle
-  version vin web website whatsapp work year zip`.split(/\s+/),
+  `a ac acc account acct address agent alias amount and annual apartment at
+  authority balance band bank belongs bic billing birth birthdate birthday
+  bouquet branch brand broker building by c cardholder category certificate
+  chassis city claims class color colour company contact cost country county
+  cover currency customer date day dd decoder department description disco
+  distribution distributor dob document driver drivers driving dstv due e
+  electricity email emergency employer end ends engine evening excess exp
+  expiration expire expires expiry family fax fee first floor folder for from
+  full gas gender given gotv helpline holder home host hostname iban insurance
+  insured insurer issue issued issuer issuing iuc job kind label landlord
+  language last licence license limit line location login mail make member
+  membership meter middle mileage mobile model month monthly mot mpan mprn
+  name names nationality network next nhs ni no nuban num number occupation of
+  office on or organisation organization owner package paid paper passport
+  payment per personal phone place plan plate policy policyholder port
+  postcode premium price profile provider province purchase realm recipient
+  ref reference reg region registration renewal renews rent routing second
+  serial server service sex site smartcard ssid start state status street
+  subscription supplier supply support surname swift tag tags tariff tax tel
+  telephone term timezone title to town tracking type until url user username
+  ussd valid vehicle version vin web website whatsapp work year yearly zip`.split(
+    /\s+/,
+  ),
 );
 
-/** "Code" and "card" are harmless in these and nowhere else. */
+/** Words such as "code" and "card" are harmless in these and nowhere else. */
 const HARMLESS_PHRASES =
-  /\b(?:(?:sort|swift|bic|bank|branch|post|postal|zip|country) code|name on card|card (?:holder|type|network|expiry|name)|smart card|s n|(?:tracking|customer|user|member) id)\b/g;
+  /\b(?:(?:sort|swift|bic|bank|branch|post|postal|zip|country|ussd|tax) code|wi ?fi name|direct debit|name on card|card (?:holder|type|network|expiry|name)|smart card|s n|(?:tracking|customer|user|member) id)\b/g;
 
 /** With nothing to say what it numbers, it could be a card's. */
 const BARE_NUMBER = /^(?:number|num|no)?$/;

@@ -1,7 +1,7 @@
 import { fold } from "../rules/text";
 
 const SPELLINGS = new Map(
-  "API ATM BIC BVN CVC CVV DisCo DOB DStv GOtv IBAN ID IUC MOT MPAN MPRN NHS NI NIN NUBAN OTP PIN PUK SSH SSID SSN SWIFT TIN TOTP TV UK URL VIN"
+  "2FA API ATM BIC BVN CVC CVV DD DisCo DOB DStv GOtv IBAN ID IUC MOT MPAN MPRN NHS NI NIN NUBAN OTP PIN PUK SSH SSID SSN SWIFT TIN TOTP TV UK URL USSD VIN"
     .split(" ")
     .map((word) => [word.toLowerCase(), word]),
 );
@@ -56,6 +56,9 @@ export function labelOf(name: string): string {
     .replace(/([a-z]{3})(\d)/g, "$1 $2")
     .replace(/[\s_]+/g, " ")
     .trim()
-    .replace(/[^ ()/]+/g, (word) => SPELLINGS.get(word) ?? word);
+    .replace(
+      /[^ ()/]+/g,
+      (word) => SPELLINGS.get(word.replaceAll(".", "")) ?? word,
+    );
   return label.charAt(0).toUpperCase() + label.slice(1);
 }

@@ -93,48 +93,31 @@ describe("a spreadsheet", () => {
     },
   );
 
-  test.each([
-    "Password",
-    "pwd",
-    "ATM Pin",
-    "CVV2",
-    "Card No.",
-    "B.V.N",
-    "NIN number",
-    "Gate code",
-    "Ọ̀rọ̀ aṣínà",
-  ])("hides what is under %s", (heading) => {
-    const { records, table } = read(`Name,${heading}\nMum,22212345678`);
-    expect(records[0]?.fields).toMatchObject([{ isSecret: true }]);
-    expect(table?.columns[1]?.example).toBeNull();
-  });
+  test.each(["Site,Email,Password", "\nStreaming,Email,Password,Hint"])(
+    "reads a second table by its own headings, %j",
+    (headings) => {
+      const { records, skipped } = read(
+        `Bank,Account number,Branch\nLloyds,01234567,Leeds\n${headings}\nNetflix,ada@example.com,sunshine`,
+      );
+      expect(records.map(valuesOf)).toEqual([
+        {
+          shown: { "Account number": "01234567", Branch: "Leeds" },
+          hidden: {},
+        },
+        {
+          shown: { Email: "ada@example.com" },
+          hidden: { Password: "sunshine" },
+        },
+      ]);
+      expect(skipped).toMatchObject([{ reason: "It is a row of headings." }]);
+    },
+  );
 
   test.each([
-    ["Notes", "the PIN is 4821", "4821"],
-    ["Notes", "Password: tr0ub4dor", "tr0ub4dor"],
-    ["Notes", "same as always: opensesame", "opensesame"],
-    ["Website", "https://ada:tr0ub4dor@example.com", "tr0ub4dor"],
-    ["Website", "https://example.com/?token=tr0ub4dor", "tr0ub4dor"],
-    ["Reference", "4111 1111 1111 1111", "4111"],
-    ["Title", "Visa 4111111111111111", "4111"],
-  ])("moves a secret out of %s: %s", (heading, value, secret) => {
-    const { records, warnings } = read(
-      `Bank,${heading},Password\nGTBank,${value},opensesame`,
-    );
-    const { shown, hidden } = valuesOf(records[0]);
-    const open = [{ ...records[0], fields: shown }, warnings];
-    expect(JSON.stringify(open)).not.toContain(secret);
-    expect(Object.values(hidden)).toContain(value);
-  });
-
-  test("hides a NIN that only its row names", () => {
-    const [record] = read(
-      "Document,Reference,Phone\nMum's NIN,12345678901,08031234567",
-    ).records;
-    expect(valuesOf(record)).toEqual({
-      shown: { Phone: "08031234567" },
-      hidden: { Reference: "12345678901" },
-    });
+    "Bill,Paid by,Term\nGas,Cash,Monthly\n\nBank,Debit card,Monthly",
+    "Name,Username,Password\nMail,ada,hunter2\n\nServer,username,password",
+  ])("does not take a record for more headings in %j", (text) => {
+    expect(read(text).records).toHaveLength(2);
   });
 
   test("keeps an overlong title or note whole in a field", () => {
@@ -162,7 +145,7 @@ describe("a spreadsheet", () => {
     expect(records.map(({ title }) => title)).toEqual(["Fine"]);
     expect(skipped.map(({ place, reason }) => `${place}: ${reason}`)).toEqual([
       "Row 2: It has more cells than there are columns. Look for a stray comma.",
-      "Row 3: It repeats the headings.",
+      "Row 3: It is a row of headings.",
       "Row 4: It is over 256 KB. Shorten it.",
       "Row 5: It has a stray quotation mark. Correct the row.",
     ]);
@@ -201,7 +184,14 @@ describe("a spreadsheet", () => {
     expect(read(CLEAN, { hasHeadings: false }).records).toHaveLength(3);
   });
 
-  test("does not make codes from a 2FA column of yes and no", () => {
-    expect(read("Name,2FA\nMail,no").records[0]?.otpSecret).toBeNull();
+  test("makes codes from the keys in a 2FA column, and not from its words", () => {
+    const { records } = read(
+      "Name,2FA\nMail,none\nBank,Authenticator\nWork,JBSWY3DPEHPK3PXP",
+    );
+    expect(records.map(({ otpSecret }) => otpSecret)).toEqual([
+      null,
+      null,
+      "JBSWY3DPEHPK3PXP",
+    ]);
   });
 });

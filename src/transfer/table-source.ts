@@ -1,5 +1,6 @@
 import type { FieldType } from "../rules/model";
 import { countOf } from "../rules/plural";
+import { mapLazily } from "../rules/steps";
 import { type AppLayout, layoutOf, SPREADSHEET } from "./app-layouts";
 import { readColumns } from "./columns";
 import { isFilled, type Row } from "./csv-rows";
@@ -8,14 +9,10 @@ import {
   addLinks,
   addTitle,
   dropRepeatedLinks,
+  hideNamedSecret,
   newEntry,
 } from "./entry";
-import {
-  addField,
-  cleanText,
-  hideIdentityNumbers,
-  joinExpiry,
-} from "./entry-fields";
+import { addField, cleanText, joinExpiry } from "./entry-fields";
 import {
   type FieldShape,
   shapeOfLabel,
@@ -33,15 +30,17 @@ import type {
 import { labelWithin, setKind } from "./kinds";
 import { keyOf } from "./labels";
 import { addNotesOrFields, addPackedFields } from "./packed-fields";
-import { mapLazily } from "./steps";
-import { rowProblem, type Table } from "./table";
+import { rowProblem, splitStacked, type Table } from "./table";
 import { orderOf } from "./typed-dates";
 
 /** How people stop a spreadsheet from dropping zeros: ="0123" or '0123. */
 const KEPT_AS_TEXT = /^(?:="(\d+)"|'(\+?\d+))$/;
+/** "None" under "2FA" is valid Base32, and would give codes that mean nothing. */
+const WORDS = /^\D{1,9}$|^(?=.*[a-z])\D{1,15}$|[Aa]uthenticator$/;
 const TOTAL = /^(?:grand |sub ?)?totals?:?$/i;
 
-const UNIT = /^[([]?(?:[₦£$€%]?|ngn|gbp|usd|eur|kwh|dd.mm.y+|y+.mm.dd)[)\]]?$/i;
+const UNIT =
+  /^[([]?(?:[₦£$€%-]?|ngn|gbp|usd|eur|kwh|dd.mm.y+|y+.mm.dd)[)\]]?$/i;
 
 /** The kind decides how other cells are read, and notes are checked against them. */
 const TURNS: Partial<Record<ColumnRole, number>> = {
@@ -55,6 +54,26 @@ type CellReader = (entry: Entry, cell: string) => void;
 /** The one reader for spreadsheets and for every app's CSV: a record a row. */
 export function tableSource(table: Table, choices: Choices): Source {
   const layout = layoutOf(table.headings?.map(keyOf) ?? []);
+  if (layout !== SPREADSHEET) return rowSource(table, layout, choices);
+  const [top, ...below] = splitStacked(table);
+  const first = rowSource(top, layout, choices);
+  const others = below.map((each) =>
+    rowSource(each, layout, { ...choices, roles: {} }),
+  );
+  const notice = `Found ${countOf(below.length + 1, "table")}, each with its own headings. The columns listed are the first one's.`;
+  return {
+    ...first,
+    notices: below.length > 0 ? [...first.notices, notice] : first.notices,
+    count: table.body.length,
+    entries: entriesOf([first, ...others]),
+  };
+}
+
+function* entriesOf(sources: readonly Source[]): Generator<Entry> {
+  for (const { entries } of sources) yield* entries;
+}
+
+function rowSource(table: Table, layout: AppLayout, choices: Choices): Source {
   const columns = readColumns(table, layout, choices);
   const rows = withoutFolderRows(table.body, columns, layout);
   const plans = columns.map((column) => {
@@ -75,7 +94,7 @@ export function tableSource(table: Table, choices: Choices): Source {
       if (cell) read(entry, plainCell(cell, layout));
     }
     joinExpiry(entry);
-    hideIdentityNumbers(entry);
+    hideNamedSecret(entry);
     dropRepeatedLinks(entry);
     if (layout === SPREADSHEET) entry.refusal ??= trimmingOf(entry, row, rows);
     return entry;
@@ -114,14 +133,14 @@ function trimmingOf(
 }
 
 function plainCell(cell: string, layout: AppLayout): string {
-  if (cell.includes("\r")) return cell.replace(/\r\n?/g, "\n");
+  if (cell.includes("\r")) return cell.replace(/\r(?:\r?\n)?/g, "\n");
   const kept = layout === SPREADSHEET ? KEPT_AS_TEXT.exec(cell) : null;
   return kept?.[1] ?? kept?.[2] ?? cell;
 }
 
 function cellReader(
   { label, role }: Column,
-  { rootFolder }: AppLayout,
+  layout: AppLayout,
   order: DateOrder | null,
 ): CellReader {
   switch (role) {
@@ -132,7 +151,11 @@ function cellReader(
     case "link":
       return addLinks;
     case "code":
-      return addCode;
+      return (entry, cell) => {
+        if (layout === SPREADSHEET && WORDS.test(cell)) {
+          addField(entry, label, cell, TEXT);
+        } else addCode(entry, cell);
+      };
     case "kind":
       return setKind;
     case "fields":
@@ -142,7 +165,8 @@ function cellReader(
     case "category":
       return (entry, cell) => {
         if (entry.category) addField(entry, label, cell, TEXT);
-        else entry.category = cleanText(cell).replace(rootFolder ?? "", "");
+        else
+          entry.category = cleanText(cell).replace(layout.rootFolder ?? "", "");
       };
     default:
       return fieldReader(label, role, order);

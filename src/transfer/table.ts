@@ -18,9 +18,12 @@ export interface Table {
 
 export const MOST_COLUMNS = 500;
 
+const MOST_TABLES = 50;
 const ROWS_TO_JUDGE = 20;
 const LONGEST_HEADING = 80;
 const DATA_SIGN = /\d{3}|@|:\/\/|^[\s\d.,/-]+$/;
+const NAMES_A_VALUE =
+  /(?:\b(?:user ?name|e-?mail|password|pin|cvv|bvn|nin|expiry|code|number)|\w no\.?)\s*$/i;
 
 interface Candidate {
   readonly index: number;
@@ -56,6 +59,14 @@ function headingIndex(candidates: readonly Candidate[]): number | null {
   let best: Candidate | null = null;
   let widest = 0;
   for (const next of candidates) {
+    // Records have begun, so wider headings below belong to a second table.
+    if (
+      best &&
+      best.known > 1 &&
+      !next.couldBeHeadings &&
+      next.width >= best.width
+    )
+      break;
     const isBetter = next.width > widest && next.known >= (best?.known ?? 0);
     if (next.couldBeHeadings && isBetter) best = next;
     widest = Math.max(widest, next.width);
@@ -87,12 +98,51 @@ function judgeRow({ cells }: Row, index: number): Candidate {
   };
 }
 
-function isKnownHeading(cell: string): boolean {
+export function isKnownHeading(cell: string): boolean {
   const key = keyOf(cell);
   return (
     TITLE_HEADINGS.includes(key) ||
     listedRole(SPREADSHEET, key) !== null ||
     shapeOfLabel(labelOf(cell)) !== null
+  );
+}
+
+/**
+ * People keep logins below bank accounts on one sheet. Under the first table's
+ * headings, the second's passwords would be on show.
+ */
+export function splitStacked(table: Table): [Table, ...Table[]] {
+  let body: Row[] = [];
+  const tables: [Table, ...Table[]] = [{ ...table, body }];
+  for (const row of table.body) {
+    const above = tables.at(-1)?.headings;
+    if (above && tables.length < MOST_TABLES && startsTable(row, above)) {
+      body = [];
+      tables.push({ headings: row.cells, rowsAbove: 0, body });
+    }
+    // Headings stay in the body too, so that the preview lists their row.
+    body.push(row);
+  }
+  return tables;
+}
+
+function startsTable({ cells }: Row, above: readonly string[]): boolean {
+  if (cells.some((cell) => DATA_SIGN.test(cell.trim()))) return false;
+  const [first = "", ...others] = cells;
+  // Under "Password", "password" is only a poor one.
+  const fresh = others.filter((cell, at) => {
+    const heading = above[at + 1] ?? "";
+    return (
+      NAMES_A_VALUE.test(cell) &&
+      keyOf(cell) !== keyOf(heading) &&
+      !shapeOfLabel(heading)?.isSecret
+    );
+  });
+  if (fresh.length === 0) return false;
+  const filled = others.filter(isFilled);
+  return (
+    (fresh.length > 1 || isKnownHeading(first)) &&
+    filled.filter(isKnownHeading).length * 2 > filled.length
   );
 }
 
@@ -107,5 +157,5 @@ export function rowProblem(
     return "It has more cells than there are columns. Look for a stray comma.";
   }
   const isRepeat = headings?.every((heading, at) => heading === cells[at]);
-  return isRepeat ? "It repeats the headings." : null;
+  return isRepeat ? "It is a row of headings." : null;
 }
