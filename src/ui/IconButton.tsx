@@ -11,6 +11,7 @@ interface Props extends Action {
   icon: IconName;
   variant?: "quiet" | "outlined" | "filled";
   disabled?: boolean;
+  repeats?: boolean;
 }
 
 /** The label is spoken, not shown. */
@@ -20,6 +21,7 @@ export function IconButton({
   onPress,
   variant = "quiet",
   disabled,
+  repeats,
 }: Props): ReactNode {
   const { edge } = usePalette();
   const tone = variant === "filled" ? "page" : "second";
@@ -27,6 +29,7 @@ export function IconButton({
     <Tap
       aria-label={label}
       disabled={disabled}
+      repeats={repeats}
       filled={variant === "filled"}
       onPress={onPress}
       style={[

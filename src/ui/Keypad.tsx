@@ -42,6 +42,7 @@ export function Keypad({
     <Tap
       key={digit}
       aria-label={digit}
+      repeats
       disabled={disabled}
       onPress={() => onDigit(digit)}
       style={[shape, card]}
@@ -52,7 +53,13 @@ export function Keypad({
     </Tap>
   );
   const iconKey = ({ icon, label, onPress }: IconKey): ReactNode => (
-    <Tap aria-label={label} disabled={disabled} onPress={onPress} style={shape}>
+    <Tap
+      aria-label={label}
+      repeats
+      disabled={disabled}
+      onPress={onPress}
+      style={shape}
+    >
       <Icon name={icon} size={26} tone={tone} />
     </Tap>
   );

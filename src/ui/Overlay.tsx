@@ -9,6 +9,7 @@ import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 
 import { useCardStyle } from "./Card";
+import { takeTap, type TapEvent } from "./double-tap";
 import { SPACE } from "./tokens";
 import { useIsOnTop } from "./useIsOnTop";
 
@@ -52,7 +53,7 @@ function OpenOverlay({
     <Portal>
       <Modal
         visible={hasEntered}
-        onDismiss={onDismiss}
+        onDismiss={(event?: TapEvent) => takeTap(event) && onDismiss()}
         overlayAccessibilityLabel="Dismiss"
         style={styles[place]}
         contentContainerStyle={styles.surface}

@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from "react-native";
 
+import { takeTap } from "./double-tap";
 import { usePalette } from "./theme";
 import { TARGET } from "./tokens";
 import { type Press, useSingleRun } from "./useSingleRun";
@@ -16,6 +17,8 @@ interface Props extends Omit<PressableProps, "style" | "onPress" | "children"> {
   style?: StyleProp<ViewStyle>;
   /** Drawn in the main colour, as a filled button is. */
   filled?: boolean;
+  /** Counts both halves of a double tap, as a PIN key must. */
+  repeats?: boolean;
   children: ReactNode;
 }
 
@@ -25,6 +28,7 @@ export function Tap({
   role = "button",
   style,
   filled,
+  repeats,
   ...rest
 }: Props): ReactNode {
   const palette = usePalette();
@@ -33,7 +37,7 @@ export function Tap({
     <Pressable
       {...rest}
       role={role}
-      onPress={run}
+      onPress={(event) => takeTap(event, repeats) && run()}
       style={({ pressed }) => [
         styles.target,
         style,
