@@ -16,6 +16,8 @@ interface Props extends Omit<WordsScreenProps, "heading"> {
   phrase?: Phrase | null;
   /** Also shown for a bad checksum, which is how most wrong words fail. */
   mismatchText: string;
+  /** Gets the words as far as they were typed. */
+  onBack: (typed: Phrase) => void;
   /** Gets only a well-formed phrase. Gives what is wrong with it, or null. */
   onPhrase: (phrase: Phrase) => Promise<string | null>;
 }
@@ -24,6 +26,7 @@ interface Props extends Omit<WordsScreenProps, "heading"> {
 export function PhraseInput({
   phrase,
   mismatchText,
+  onBack,
   onPhrase,
   ...screen
 }: Props): ReactNode {
@@ -33,9 +36,7 @@ export function PhraseInput({
   };
 
   async function check(words: TypedWords): Promise<WordsProblem | null> {
-    const parsed = parsePhrase(
-      ALL_POSITIONS.map((position) => words[position]).join(" "),
-    );
+    const parsed = parsePhrase(inOrder(words).join(" "));
     if (!parsed.ok) {
       const unknown = parsed.reason === "unknown-word" ? [parsed.position] : [];
       return { ...mismatch, ...problemAt(unknown, "Not a phrase word.") };
@@ -51,7 +52,12 @@ export function PhraseInput({
       heading="Enter your 12 words"
       positions={ALL_POSITIONS}
       initial={numberWords(phrase ?? [])}
+      onBack={(words) => onBack(inOrder(words))}
       onSubmit={check}
     />
   );
+}
+
+function inOrder(words: TypedWords): Phrase {
+  return ALL_POSITIONS.map((position) => words[position] ?? "");
 }

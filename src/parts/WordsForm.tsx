@@ -23,7 +23,7 @@ import {
 
 export interface WordsScreenProps extends Pick<
   ScreenLayoutProps,
-  "title" | "actions" | "scheme" | "onBack" | "children"
+  "title" | "actions" | "scheme" | "children"
 > {
   heading: string;
   text: string;
@@ -35,6 +35,7 @@ interface Props extends WordsScreenProps {
   /** Which words of the phrase to ask for, rising from 1. */
   positions: readonly number[];
   initial?: TypedWords;
+  onBack: (words: TypedWords) => void;
   onSubmit: (words: TypedWords) => Promise<WordsProblem | null>;
 }
 
@@ -46,6 +47,7 @@ export function WordsForm({
   busyLabel = "Checking…",
   positions,
   initial = {},
+  onBack,
   onSubmit,
   children,
   ...screen
@@ -126,7 +128,7 @@ export function WordsForm({
   );
 
   return (
-    <Screen {...screen} footer={footer}>
+    <Screen {...screen} onBack={() => onBack(words)} footer={footer}>
       <Intro title={heading} text={text} />
       {isWhole ? <Columns gap="sm">{fields}</Columns> : fields}
       {children}

@@ -148,7 +148,11 @@ test("each failed restore says why, and costs no typing", async ({
   await choose(otherApp, fromTheFuture(buffer));
   await expectAlert("A newer Papertin made this backup");
 
+  await choose(otherApp, buffer);
+  await otherApp.role("textbox", "Word 3").fill("cany");
+  await otherApp.press("Back");
   await choose(otherApp, flipped(buffer, buffer.length - 100));
+  await expect(otherApp.role("textbox", "Word 3")).toHaveValue("cany");
   await givePhrase(otherApp, OTHER_PHRASE);
   await expectAlert("Phrase does not match this backup");
   await givePhrase(otherApp);

@@ -45,7 +45,7 @@ export function ArchiveStep({
         }
         phrase={steps.phrase}
         mismatchText={mismatchText(kind)}
-        onBack={fileName === null ? onLeave : () => steps.goTo("file")}
+        onBack={fileName === null ? onLeave : steps.backToFile}
         onPhrase={tryPhrase}
       />
     );

@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 
 import type { PickedFile } from "../../ports/documents";
 import { fail, type Result } from "../../ports/result";
-import type { ByteSource } from "../../ports/storage";
+import { type ByteSource, NoSpaceError } from "../../ports/storage";
 import type { Phrase } from "../../rules/model";
 import { usePorts, useVault } from "../../session/context";
 import type { BackupFailure, Vault } from "../../vault/api";
@@ -27,6 +27,7 @@ export interface ArchiveSteps {
   /** Why the last file was turned away. */
   readonly refusal: string | null;
   readonly goTo: (step: "file" | "phrase") => void;
+  readonly backToFile: (typed: Phrase) => void;
   readonly pickFile: () => Promise<void>;
   /** Moves on unless the phrase is wrong or the file has gone bad. */
   readonly tryPhrase: (phrase: Phrase) => Promise<Result<void, FileFailure>>;
@@ -81,6 +82,7 @@ export function useArchiveSteps(from: "backup" | "safety-copy"): ArchiveSteps {
       vault.peekBackup(source, null),
     );
     if (peeked.ok) setStep("phrase");
+    else setRefusal(readFailureText(peeked.reason, "backup"));
   }
 
   async function tryPhrase(typed: Phrase): Promise<Result<void, FileFailure>> {
@@ -99,6 +101,10 @@ export function useArchiveSteps(from: "backup" | "safety-copy"): ArchiveSteps {
     phrase,
     refusal,
     goTo: setStep,
+    backToFile: (typed) => {
+      setPhrase(typed);
+      setStep("file");
+    },
     pickFile,
     tryPhrase,
     read: (work) => readFrom(file, work),
@@ -119,7 +125,8 @@ async function reading<Value>(
     if (picked) return await closing(await picked.open(), work);
     const copy = await vault.openSafetyCopy();
     return copy.ok ? await closing(copy.value, work) : fail("unreadable");
-  } catch {
-    return fail("unreadable");
+  } catch (error) {
+    // Android has to copy a picked file before it can be read in pieces.
+    return fail(error instanceof NoSpaceError ? "no-space" : "unreadable");
   }
 }
