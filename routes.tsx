@@ -39,9 +39,25 @@ const Stack = createNativeStackNavigator<Routes>();
 /** On a screen with steps, iOS's edge swipe would leave them all at once. */
 const STEPS = { gestureEnabled: false };
 
+/** On iOS a swipe back would drop all of their steps, where Back undoes one. */
+const IN_STEPS: readonly (keyof Routes)[] = [
+  "Setup",
+  "Recovery",
+  "Restore",
+  "CheckBackup",
+  "ChangePin",
+  "Import",
+];
+
 function Navigator({ children }: { children: ReactNode }): ReactNode {
+  const options = useStackOptions();
   return (
-    <Stack.Navigator screenOptions={useStackOptions()}>
+    <Stack.Navigator
+      screenOptions={({ route }) => ({
+        ...options,
+        gestureEnabled: !IN_STEPS.includes(route.name),
+      })}
+    >
       {children}
     </Stack.Navigator>
   );

@@ -32,7 +32,13 @@ interface Props {
 export function PageViewer({ caption, ...pages }: Props): ReactNode {
   const [view, setView] = useState<Size | null>(null);
   const [zoom, setZoom] = useState(1);
+  const [isPinching, setIsPinching] = useState(false);
   const pinchStart = useRef<{ spread: number; zoom: number } | null>(null);
+
+  function countFingers({ nativeEvent }: GestureResponderEvent): void {
+    pinchStart.current = null;
+    setIsPinching(nativeEvent.touches.length > 1);
+  }
 
   function pinch({ nativeEvent }: GestureResponderEvent): void {
     const [a, b] = Array.from(nativeEvent.touches);
@@ -48,10 +54,14 @@ export function PageViewer({ caption, ...pages }: Props): ReactNode {
       <View
         style={styles.fill}
         onLayout={({ nativeEvent }) => setView(nativeEvent.layout)}
-        onTouchStart={() => (pinchStart.current = null)}
+        onTouchStart={countFingers}
+        onTouchEnd={countFingers}
+        onTouchCancel={() => setIsPinching(false)}
         onTouchMove={pinch}
       >
-        {view && view.width > 0 && <Pages {...pages} view={view} zoom={zoom} />}
+        {view && view.width > 0 && (
+          <Pages {...pages} view={view} zoom={zoom} scrolls={!isPinching} />
+        )}
       </View>
       <Inline gutter padY="sm" gap="xs">
         <Text variant="small" tone="second" grow>
@@ -60,6 +70,7 @@ export function PageViewer({ caption, ...pages }: Props): ReactNode {
         <IconButton
           icon="remove"
           label="Zoom out"
+          repeats
           disabled={zoom === 1}
           onPress={() => setZoom(zoom - ZOOM_STEP)}
         />
@@ -67,6 +78,7 @@ export function PageViewer({ caption, ...pages }: Props): ReactNode {
         <IconButton
           icon="add"
           label="Zoom in"
+          repeats
           disabled={zoom === ZOOM_MAX}
           onPress={() => setZoom(zoom + ZOOM_STEP)}
         />
@@ -75,12 +87,20 @@ export function PageViewer({ caption, ...pages }: Props): ReactNode {
   );
 }
 
+interface PagesProps extends Omit<Props, "caption"> {
+  view: Size;
+  zoom: number;
+  /** A phone's scroll view takes the fingers away from a pinch once it moves. */
+  scrolls: boolean;
+}
+
 function Pages({
   view,
   zoom,
+  scrolls,
   ratios = [view.width / view.height],
   renderPage,
-}: Omit<Props, "caption"> & { view: Size; zoom: number }): ReactNode {
+}: PagesProps): ReactNode {
   const across = useRef<ScrollView>(null);
   const down = useRef<FlatList<number>>(null);
   // The middle of the view, unzoomed, so that zooming keeps it in the middle.
@@ -104,6 +124,7 @@ function Pages({
     <ScrollView
       ref={across}
       horizontal
+      scrollEnabled={scrolls}
       scrollEventThrottle={32}
       onScroll={({ nativeEvent }) =>
         follow("x", nativeEvent.contentOffset.x + view.width / 2)
@@ -113,6 +134,7 @@ function Pages({
       <FlatList
         ref={down}
         tabIndex={0}
+        scrollEnabled={scrolls}
         style={{ width }}
         contentContainerStyle={styles.pages}
         data={ratios}
