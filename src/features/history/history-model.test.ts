@@ -57,3 +57,20 @@ it("restores fields, notes and code key under today's title and links", () => {
     version(["PIN=1"], { title: "Card", links, notes: "Old" }),
   );
 });
+
+it("leaves on Home what is pinned now, and nothing else", () => {
+  function pinning(label: string, pairs: string[]): VaultRecord {
+    const fields = version(pairs).fields.map((field) => ({
+      ...field,
+      isPinned: field.label === label,
+    }));
+    return version([], { fields });
+  }
+  const { fields } = withVersion(
+    pinning("Meter", ["PIN=1", "Meter=9"]),
+    pinning("PIN", ["PIN=1", "Meter=2"]),
+  );
+  expect(fields.filter(({ isPinned }) => isPinned)).toMatchObject([
+    { label: "Meter", value: "2" },
+  ]);
+});

@@ -33,12 +33,19 @@ export function restoreText(
   return `Restoring will ${changes || "keep every value"}.`;
 }
 
-/** Title, attachments, links and reminders stay as they are now. */
+/** Title, attachments, links, reminders and pins stay as they are now. */
 export function withVersion(
   record: VaultRecord,
   version: RecordVersion,
 ): VaultRecord {
-  return { ...record, ...version };
+  const unpaired = [...record.fields];
+  const fields = version.fields.map((field) => {
+    const index = unpaired.findIndex(({ label }) => label === field.label);
+    const [current] = index === -1 ? [] : unpaired.splice(index, 1);
+    const isPinned = current?.isPinned ?? false;
+    return isPinned || field.isPinned ? { ...field, isPinned } : field;
+  });
+  return { ...record, ...version, fields };
 }
 
 /** Names what differs, and never gives a value. */
