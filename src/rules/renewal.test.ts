@@ -123,6 +123,16 @@ describe("renewed", () => {
     expect(moments(fresh)).toEqual(["2028-02-24T18:30", "2027-01-05T09:00"]);
   });
 
+  it("measures a card's reminder from the month's end, whichever day is picked", () => {
+    const card = record("Card", {
+      fields: [field("Expiry", "02/27")],
+      reminders: [reminder("2027-02-21T09:00")],
+    });
+    expect(moments(renewed(card, "2030-02-01", NOW, newId))).toEqual([
+      "2030-02-21T09:00",
+    ]);
+  });
+
   it("writes a card's date as the card does, and adds no reminder unasked", () => {
     const card = record("Card", { fields: [field("Expiry", "01/27")] });
     expect(renewed(card, "2030-08-31", NOW, newId)).toMatchObject({

@@ -149,12 +149,15 @@ export function renewed(
       reminder.repeat !== "none" ||
       !planned.includes(reminder.fireAt),
   );
+  const fields = record.fields.map((field, index) =>
+    index === expiry.fieldIndex ? withExpiry(field, newDay) : field,
+  );
+  // MM/YY runs to the month's end, whichever day was picked.
+  const lastDay = fields.map(expiryDay)[expiry.fieldIndex] ?? newDay;
   const updated = {
     ...record,
-    fields: record.fields.map((field, index) =>
-      index === expiry.fieldIndex ? withExpiry(field, newDay) : field,
-    ),
-    reminders: own.map((reminder) => moved(reminder, expiry.day, newDay, now)),
+    fields,
+    reminders: own.map((reminder) => moved(reminder, expiry.day, lastDay, now)),
   };
   const hadPlanned = own.length < record.reminders.length;
   return hadPlanned ? withRenewalReminders(updated, now, newId) : updated;

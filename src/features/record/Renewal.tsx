@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 
-import { formatDay, shiftDay, today } from "../../rules/dates";
+import { shiftDay, today } from "../../rules/dates";
+import { shownValue } from "../../rules/field";
 import type { VaultRecord } from "../../rules/model";
 import { countOf } from "../../rules/plural";
 import {
@@ -12,6 +13,7 @@ import {
 import { useNewId, useOpenVault, usePorts } from "../../session/context";
 import { useEditGuard } from "../../session/useAccess";
 import { useNow } from "../../session/useNow";
+import { usePermission } from "../../session/usePermission";
 import { useReport } from "../../session/useReport";
 import { Button } from "../../ui/Button";
 import { Inline } from "../../ui/Inline";
@@ -22,7 +24,8 @@ const TONES = { later: "second", soon: "expiring", overdue: "danger" } as const;
 /** The expiry in words, with its two shortcuts. Nothing without an expiry. */
 export function Renewal({ record }: { record: VaultRecord }): ReactNode {
   const vault = useOpenVault();
-  const { DatePicker } = usePorts();
+  const { DatePicker, notifications } = usePorts();
+  const alerts = usePermission(notifications);
   const guard = useEditGuard();
   const report = useReport();
   const newId = useNewId();
@@ -33,19 +36,22 @@ export function Renewal({ record }: { record: VaultRecord }): ReactNode {
   const note = expiryNote(record, now);
   if (!expiry || !note) return null;
 
+  const { fieldIndex } = expiry;
   const reminded = withRenewalReminders(record, now, newId);
   const added = reminded.reminders.length - record.reminders.length;
   const renewsFrom = note.urgency === "overdue" ? today(now) : expiry.day;
 
-  function remind(): Promise<boolean> {
+  async function remind(): Promise<void> {
     const confirmation = `${countOf(added, "reminder")} added`;
-    return report(vault.saveRecord(reminded), confirmation);
+    const isSaved = await report(vault.saveRecord(reminded), confirmation);
+    if (isSaved && alerts.permission === "unasked") await alerts.request();
   }
 
   function renew(day: string): void {
     setIsPicking(false);
-    const saved = vault.saveRecord(renewed(record, day, now, newId));
-    void report(saved, `Renewed until ${formatDay(day)}`);
+    const fresh = renewed(record, day, now, newId);
+    const until = fresh.fields.map(shownValue)[fieldIndex];
+    void report(vault.saveRecord(fresh), `Renewed until ${until}`);
   }
 
   return (
