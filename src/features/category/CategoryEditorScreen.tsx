@@ -2,8 +2,8 @@ import { type ReactNode, useRef } from "react";
 import type { ScrollView } from "react-native";
 
 import { useDiscardGuard } from "../../parts/useDiscardGuard";
-import { NAME_MAX } from "../../rules/category";
 import type { ScreenProps } from "../../session/route-types";
+import { useEditGuard } from "../../session/useAccess";
 import { Button } from "../../ui/Button";
 import { Notice } from "../../ui/Notice";
 import { Screen } from "../../ui/Screen";
@@ -22,6 +22,7 @@ export function CategoryEditorScreen({
   const { form, errors, change } = editor;
   const { dialog, leave } = useDiscardGuard(editor.isDirty, editor.discard);
   const toast = useToast();
+  const guard = useEditGuard();
   const scroller = useRef<ScrollView>(null);
   const goBack = (): void => navigation.goBack();
   const trouble = errors?.labels.some(Boolean)
@@ -47,7 +48,7 @@ export function CategoryEditorScreen({
           variant="filled"
           label="Save"
           busyLabel="Saving…"
-          onPress={save}
+          onPress={() => guard(save)}
         />
       }
     >
@@ -55,7 +56,6 @@ export function CategoryEditorScreen({
       <TextField
         label="Name"
         autoFocus={!categoryId}
-        maxLength={NAME_MAX}
         value={form.name}
         error={errors?.name}
         onChangeText={(name) => change({ name })}

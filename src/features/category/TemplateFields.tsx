@@ -5,6 +5,7 @@ import { FIELD_TYPES, type FieldDef } from "../../rules/model";
 import { movedBy } from "../../rules/reorder";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
+import { CheckRow } from "../../ui/CheckRow";
 import { IconButton } from "../../ui/IconButton";
 import { Inline } from "../../ui/Inline";
 import { Section } from "../../ui/Section";
@@ -51,7 +52,7 @@ function TemplateField({
   row,
   index,
 }: Props & { row: TemplateRow; index: number }): ReactNode {
-  const { label, type } = row.field;
+  const { label, type, required } = row.field;
   const place = `Field ${index + 1}`;
   const name = label.trim() || place;
 
@@ -99,6 +100,12 @@ function TemplateField({
           />
         </Inline>
       </Inline>
+      <CheckRow
+        title="Required"
+        aria-label={`${place} required`}
+        checked={required}
+        onChange={(checked) => edit({ required: checked })}
+      />
     </Card>
   );
 }

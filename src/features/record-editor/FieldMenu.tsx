@@ -79,6 +79,7 @@ export function FieldMenu({
         {
           icon: "pencil",
           label: "Rename or change type",
+          disabled: control.definition?.required,
           onPress: () => dispatch({ kind: "name-field", key }),
         },
         {

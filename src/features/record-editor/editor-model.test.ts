@@ -187,6 +187,27 @@ describe("what stops a save", () => {
     ]);
   });
 
+  it("lets either of two fields with a required label fill it", () => {
+    const record = saved({
+      categoryId: WIFI.id,
+      fields: [field("Network name", ""), field("network name", "Home")],
+    });
+    expect(problems(after(open(record), SAVE))).toEqual({});
+  });
+
+  it("asks for the address of a link that has only a label", () => {
+    const state = after(
+      open(saved()),
+      { kind: "add-link", id: "blank" },
+      { kind: "add-link", id: "a" },
+      { kind: "change-link", id: "a", change: { label: "Portal" } },
+    );
+    expect(problems(state)).toEqual({});
+    expect(problems(after(state, SAVE))).toEqual({
+      "link:a": "Enter a web address",
+    });
+  });
+
   it("says how far over the limit the notes are, and cuts nothing", () => {
     const notes = "😀".repeat(2003);
     const state = after(open(), { kind: "set", details: { notes } });

@@ -2,13 +2,18 @@ import { instantOf } from "../../rules/dates";
 import { templateOf } from "../../rules/forms";
 import { parseLink } from "../../rules/link";
 import { memoByIdentity } from "../../rules/memo";
-import type { OtpSettings, Reminder, VaultRecord } from "../../rules/model";
+import type {
+  Link,
+  OtpSettings,
+  Reminder,
+  VaultRecord,
+} from "../../rules/model";
 import { otpSettingsOf, parseOtpSetup } from "../../rules/otp";
 import { countOf } from "../../rules/plural";
 import { NO_OTP, NOTES_MAX, tidyRecord, TITLE_MAX } from "../../rules/record";
 import { isLongerThan } from "../../rules/text";
 import type { EditorState, Place } from "./editor-model";
-import { definitionOf, storedField } from "./field-list";
+import { definitionOf, hasLabel, storedField } from "./field-list";
 
 /** A URI names its own digits and period. A bare key leaves them to the user. */
 export function isOtpUri(text: string): boolean {
@@ -73,13 +78,19 @@ function lengthProblem(text: string, limit: number): string | null {
   return `The limit is ${countOf(limit, "character")}. Remove ${excess}.`;
 }
 
-function parseProblem(
-  text: string,
-  parse: (text: string) => { ok: true } | { ok: false; message: string },
+function messageOf(
+  parsed: { ok: true } | { ok: false; message: string },
 ): string | null {
-  if (text.trim() === "") return null;
-  const parsed = parse(text);
   return parsed.ok ? null : parsed.message;
+}
+
+/** A link with no address is dropped, so a label alone must not be saved. */
+function linkProblem(
+  { label, url }: Link,
+  { hasTriedSave }: EditorState,
+): string | null {
+  const typed = hasTriedSave ? label + url : url;
+  return typed.trim() === "" ? null : messageOf(parseLink(url));
 }
 
 /** One that has already fired may stay, as long as its time is left alone. */
@@ -98,20 +109,18 @@ function reminderProblem(
 type Finding = readonly [Place, string | null];
 
 function missingFields({ record, category }: EditorState): Finding[] {
-  const required = templateOf(category, record.formId).filter(
-    (def) => def.required,
+  const filled = record.fields.filter(({ value }) => value.trim() !== "");
+  const missing = templateOf(category, record.formId).filter(
+    ({ label, required }) => required && !filled.some(hasLabel(label)),
   );
   return record.fields
-    .filter(
-      ({ label, value }) =>
-        value.trim() === "" && definitionOf(label, required),
-    )
+    .filter(({ label }) => definitionOf(label, missing))
     .map(({ key, label }) => [`field:${key}`, `${label} is required.`]);
 }
 
 /** What stops a save, from the top down. A blank counts only once Save is tried. */
 export const problemsOf = memoByIdentity((state: EditorState) => {
-  const { record, hasTriedSave } = state;
+  const { record, otpKey, hasTriedSave } = state;
   const lacksTitle = hasTriedSave && record.title.trim() === "";
   const findings: Finding[] = [
     [
@@ -123,11 +132,11 @@ export const problemsOf = memoByIdentity((state: EditorState) => {
       `reminder:${each.id}`,
       reminderProblem(each, state),
     ]),
-    ...record.links.map(({ id, url }): Finding => [
-      `link:${id}`,
-      parseProblem(url, parseLink),
+    ...record.links.map((link): Finding => [
+      `link:${link.id}`,
+      linkProblem(link, state),
     ]),
-    ["otp", parseProblem(state.otpKey ?? "", parseOtpSetup)],
+    ["otp", otpKey?.trim() ? messageOf(parseOtpSetup(otpKey)) : null],
     ["notes", lengthProblem(record.notes, NOTES_MAX)],
   ];
   return new Map(findings.filter(([, problem]) => problem !== null));

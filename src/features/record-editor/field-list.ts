@@ -13,7 +13,7 @@ export interface EditorField extends FieldValue {
 type Fields = readonly EditorField[];
 type Template = readonly FormField[];
 
-function hasLabel(label: string): (other: { label: string }) => boolean {
+export function hasLabel(label: string): (other: { label: string }) => boolean {
   const wanted = fold(label.trim());
   return (other) => fold(other.label.trim()) === wanted;
 }

@@ -2,6 +2,7 @@ import { Keyboard } from "react-native";
 
 import { useOpenVault, usePorts } from "../../session/context";
 import { editFailureText } from "../../session/failure-text";
+import { useEditGuard } from "../../session/useAccess";
 import { useRouter } from "../../session/useRouter";
 import { useToast } from "../../ui/useToast";
 import { useEditor } from "./editor-context";
@@ -13,9 +14,9 @@ export function useSave(leave: (go: () => void) => void): () => Promise<void> {
   const { clock } = usePorts();
   const router = useRouter();
   const toast = useToast();
+  const guard = useEditGuard();
 
-  return async () => {
-    Keyboard.dismiss();
+  async function save(): Promise<void> {
     dispatch({ kind: "try-save", now: clock.now() });
     const state = get();
     const [place] = problemsOf(state).keys();
@@ -34,5 +35,10 @@ export function useSave(leave: (go: () => void) => void): () => Promise<void> {
     toast("Record saved");
     // Where no Record screen lies below, one takes the editor's place.
     leave(() => router.popTo("Record", { recordId: state.record.id }));
+  }
+
+  return async () => {
+    Keyboard.dismiss();
+    await guard(save);
   };
 }
