@@ -1,5 +1,7 @@
 import { Component, type ReactNode } from "react";
 
+import { useSession } from "../session/context";
+import { AT_HOME } from "../session/trail";
 import { Button } from "../ui/Button";
 import { Intro } from "../ui/Intro";
 import { Screen } from "../ui/Screen";
@@ -22,11 +24,7 @@ export class CrashGuard extends Component<{ children: ReactNode }, State> {
       <Screen
         title="Papertin"
         footer={
-          <Button
-            label="Start again"
-            variant="filled"
-            onPress={() => this.setState({ hasCrashed: false })}
-          />
+          <StartAgain onPress={() => this.setState({ hasCrashed: false })} />
         }
       >
         <Intro
@@ -36,4 +34,19 @@ export class CrashGuard extends Component<{ children: ReactNode }, State> {
       </Screen>
     );
   }
+}
+
+/** Starts from Home, since the last screen may only throw again. */
+function StartAgain({ onPress }: { onPress: () => void }): ReactNode {
+  const { trail } = useSession();
+  return (
+    <Button
+      label="Start again"
+      variant="filled"
+      onPress={() => {
+        trail.set(AT_HOME);
+        onPress();
+      }}
+    />
+  );
 }

@@ -34,6 +34,10 @@ export type Routes = {
   DeleteVault: undefined;
 };
 
+export type Route = {
+  [Name in keyof Routes]: { name: Name; params?: Routes[Name] };
+}[keyof Routes];
+
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
   Routes,
   Name

@@ -6,7 +6,9 @@ import { startAutoLock } from "./auto-lock";
 import { type Copier, startCopier } from "./copier";
 import { createMetronome, type Metronome } from "./metronome";
 import { opened } from "./opened";
+import type { Route } from "./route-types";
 import { startSubscription, type Subscription } from "./subscription";
+import { AT_HOME } from "./trail";
 
 /**
  * Everything that outlives a screen. It lives outside React because Android
@@ -20,6 +22,8 @@ export interface Session {
   readonly tappedRecordId: Store<string | null>;
   /** A toast from a screen that closes as the vault opens, such as Restore. */
   readonly greeting: Store<string | null>;
+  /** Where the user was, so that unlocking leads back there. */
+  readonly trail: Store<readonly Route[]>;
   readonly copier: Copier;
   readonly subscription: Subscription;
   readonly everySecond: Metronome;
@@ -32,6 +36,7 @@ export function startSession(vault: Vault, ports: Ports): Session {
     isCovered: startAutoLock(vault, ports),
     tappedRecordId: createStore<string | null>(null),
     greeting: createStore<string | null>(null),
+    trail: createStore(AT_HOME),
     copier: startCopier(ports),
     subscription: startSubscription(vault, ports),
     everySecond: createMetronome(ports.clock),
@@ -39,6 +44,8 @@ export function startSession(vault: Vault, ports: Ports): Session {
   keepAlertsScheduled(vault, ports);
   ports.notifications.onTap(session.tappedRecordId.set);
   vault.state.subscribe(() => {
+    const { phase } = vault.state.get();
+    if (phase !== "open" && phase !== "locked") session.trail.set(AT_HOME);
     // A file that will not delete is tried again at the next lock or launch.
     if (!opened(vault)) void Promise.allSettled([ports.outbox.sweep()]);
   });

@@ -10,14 +10,11 @@ import { useCallback, useEffect, useRef, useState } from "react";
 import { useToast } from "../ui/useToast";
 import type { OpenVault } from "../vault/api";
 import { useOpenVault, useSession, useWatched } from "./context";
-import type { Routes } from "./route-types";
+import type { Route, Routes } from "./route-types";
+import { AT_HOME, trailOf } from "./trail";
 import { useAccess } from "./useAccess";
 
 type Navigation = NavigationContainerRefWithCurrent<Routes>;
-
-type Route = {
-  [Name in keyof Routes]: { name: Name; params?: Routes[Name] };
-}[keyof Routes];
 
 interface OpenRouting {
   readonly ref: Navigation;
@@ -29,11 +26,12 @@ interface OpenRouting {
 const EDITORS = ["RecordEditor", "CategoryEditor"] as const;
 
 /**
- * The screens that open without being asked for, most urgent first: the
- * Paywall, an unfinished edit, and the record of a tapped notification.
+ * Opens where the user was. Over that, most urgent first, come the Paywall, an
+ * unfinished edit, and the record of a tapped notification.
  */
 export function useOpenRouting(): OpenRouting {
   const navigation = useNavigationContainerRef<Routes>();
+  const { trail } = useSession();
   const vault = useOpenVault();
   const isReadOnly = useAccess().kind === "read-only";
   const openTapped = useTappedRecord(navigation);
@@ -41,7 +39,7 @@ export function useOpenRouting(): OpenRouting {
 
   const [initialState] = useState(() => {
     const first = isReadOnly ? { name: "Paywall" } : draftEditor(vault);
-    return { routes: [{ name: "Home" }, ...(first ? [first] : [])] };
+    return { routes: [...trail.get(), ...(first ? [first] : [])] };
   });
 
   const wasReadOnly = useRef(isReadOnly);
@@ -52,11 +50,16 @@ export function useOpenRouting(): OpenRouting {
     else resumeEditing(navigation, vault);
   }, [isReadOnly, navigation, vault]);
 
+  function onArrival(): void {
+    trail.set(trailOf(stackOf(navigation)));
+    openTapped();
+  }
+
   return {
     ref: navigation,
     initialState,
-    onReady: openTapped,
-    onStateChange: openTapped,
+    onReady: onArrival,
+    onStateChange: onArrival,
   };
 }
 
@@ -82,6 +85,8 @@ function useTappedRecord(navigation: Navigation): () => void {
     if (holdsAny(navigation, [...EDITORS, "Paywall"])) return;
 
     tappedRecordId.set(null);
+    const top = stackOf(navigation).at(-1);
+    if (top?.name === "Record" && top.params?.recordId === recordId) return;
     if (vault.findRecord(recordId)) {
       navigation.dispatch(StackActions.push("Record", { recordId }));
     } else {
@@ -101,9 +106,12 @@ function resumeEditing(navigation: Navigation, vault: OpenVault): void {
   }
 }
 
+function stackOf(navigation: Navigation): readonly Route[] {
+  return (navigation.getRootState()?.routes ?? AT_HOME) as readonly Route[];
+}
+
 function holdsAny(navigation: Navigation, names: readonly string[]): boolean {
-  const routes = navigation.getRootState()?.routes ?? [];
-  return routes.some((route) => names.includes(route.name));
+  return stackOf(navigation).some((route) => names.includes(route.name));
 }
 
 function draftEditor(vault: OpenVault): Route | null {

@@ -48,8 +48,8 @@ test("no dialog, toast, viewer or shown secret outlives a lock", async ({
     { opener: app.button("Show BVN"), shown: app.button("Hide BVN") },
   ];
   await app.start("sample");
+  await app.openRecord("GTBank current");
   for (const { opener, shown } of overlays) {
-    await app.openRecord("GTBank current");
     await opener.click();
     await expect(shown.first()).toBeVisible();
 

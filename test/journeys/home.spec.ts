@@ -93,6 +93,8 @@ test("Home and Reminders follow a renewal as the days pass", async ({
   await app.phone.control("setPlan", "annual");
   await app.phone.stayAway(4 * DAY);
   await app.unlock();
+  await app.press("Back");
+  await app.openTab("Home");
   await expect(app.row("Renew licence")).toContainText("3 days ago");
   await expect(app.row("Corolla")).toContainText("Expired");
   await expect(app.button("Back up now")).toBeVisible();

@@ -42,9 +42,7 @@ test("with the store unreachable, the last check is trusted for seven days", asy
 
   await app.phone.stayAway(0.2 * DAY);
   await app.unlock();
-  await app.press("Close");
-  await app.openRecord("Still trusted");
-  await app.press("Edit record");
+  await app.press("Close", "Edit record");
   await expect(app.button("Restore purchase")).toBeVisible();
 
   await app.phone.control("setConditions", { isStoreFailing: false });
