@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { useOpenVault } from "../session/context";
+import { useIsMounted } from "../session/useIsMounted";
 import { Screen } from "../ui/Screen";
 import { PinPrompt } from "./PinPrompt";
 
@@ -22,13 +23,14 @@ export function PinGate({
   ...prompt
 }: Props): ReactNode {
   const vault = useOpenVault();
+  const isMounted = useIsMounted();
   return (
     <Screen body="filled" title={title} onBack={onBack}>
       <PinPrompt
         {...prompt}
         tryPin={async (pin) => {
           const result = await vault.checkPin(pin);
-          if (result.ok) await onPassed(pin);
+          if (result.ok && isMounted()) await onPassed(pin);
           return result;
         }}
       />

@@ -5,6 +5,7 @@ import type { Result } from "../../ports/result";
 import { today } from "../../rules/dates";
 import { useOpenVault, usePorts } from "../../session/context";
 import { useJob } from "../../session/useJob";
+import { useLockNotice } from "../../session/useLockNotice";
 import type { BackupFailure, BackupSummary } from "../../vault/api";
 import { asWriteFailure, bestEffort } from "../../vault/outcome";
 import { writeFailureText } from "./backup-text";
@@ -23,6 +24,7 @@ export function useBackup(): Backup {
   const vault = useOpenVault();
   const { outbox, clock } = usePorts();
   const job = useJob();
+  const noteIfLocked = useLockNotice();
   const [shared, setShared] = useState<BackupSummary | null>(null);
   const [error, setError] = useState<string | null>(null);
 
@@ -45,6 +47,7 @@ export function useBackup(): Backup {
       .then(writeAndShare)
       .catch(asWriteFailure);
     if (!result.ok) {
+      noteIfLocked("no backup was made");
       setError(writeFailureText(result.reason));
       return;
     }

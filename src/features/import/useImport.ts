@@ -4,6 +4,7 @@ import { useNewId, useOpenVault, usePorts } from "../../session/context";
 import { editFailureText } from "../../session/failure-text";
 import { letScreenDraw, runPaced } from "../../session/paced";
 import { useJob } from "../../session/useJob";
+import { useLockNotice } from "../../session/useLockNotice";
 import type { Choices, Reading } from "../../transfer/import-model";
 import { type ImportPlan, planImport } from "../../transfer/plan-import";
 import { readImportInSteps } from "../../transfer/read-import";
@@ -45,6 +46,7 @@ export function useImport(): Importer {
   const { pickers, clock } = usePorts();
   const newId = useNewId();
   const toast = useToast();
+  const noteIfLocked = useLockNotice();
   const { run, cancel, progress, isRunning } = useJob();
   const [stage, setStage] = useState<Stage>({ name: "start" });
   const [label, setLabel] = useState("");
@@ -91,8 +93,12 @@ export function useImport(): Importer {
   function commit(preview: Preview): Promise<void> {
     return begin("Importing", async (job) => {
       const result = await vault.importRecords(preview.plan, job);
-      if (result.ok) setStage({ name: "done", preview });
-      else if (result.reason !== "cancelled") {
+      if (result.ok) {
+        setStage({ name: "done", preview });
+        return;
+      }
+      noteIfLocked("nothing was imported");
+      if (result.reason !== "cancelled") {
         setError(editFailureText(result.reason));
       }
     });

@@ -5,6 +5,7 @@ import { DONE, type Result } from "../../ports/result";
 import { ATTACHMENT_MAX_BYTES, formatSize } from "../../rules/attachment";
 import { useOpenVault, usePorts } from "../../session/context";
 import { editFailureText } from "../../session/failure-text";
+import { useLockNotice } from "../../session/useLockNotice";
 import { useRouter } from "../../session/useRouter";
 import { useToast } from "../../ui/useToast";
 import type { EditFailure } from "../../vault/api";
@@ -45,6 +46,7 @@ export function useAttach(beforePicking: () => Promise<void>): Attaching {
   const vault = useOpenVault();
   const router = useRouter();
   const toast = useToast();
+  const noteIfLocked = useLockNotice();
   const [refusal, setRefusal] = useState<Refusal | null>(null);
 
   async function take(file: PickedFile): Promise<Result<void, Refusal>> {
@@ -68,6 +70,7 @@ export function useAttach(beforePicking: () => Promise<void>): Attaching {
     dispatch({ kind: "attaching", isAttaching: true });
     const outcome = picked.ok ? await take(picked.value) : picked;
     dispatch({ kind: "attaching", isAttaching: false });
+    if (picked.ok) noteIfLocked("the file was not attached");
     if (!outcome.ok && outcome.reason !== "cancelled")
       setRefusal(outcome.reason);
   }
