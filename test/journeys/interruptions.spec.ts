@@ -44,6 +44,9 @@ test("a double tap acts once, and never on what comes up under it", async ({
   await app.press("Cancel");
   await app.fill({ Title: "Savings", BIC: "NWBKGB2L" });
   await doubleTap(app.button("Save"), app.button("Edit record"));
+  await doubleTap(app.button("Edit record"), app.button("Save"));
+  await app.save();
+  await expect(app.row("History")).toBeHidden();
 
   await app.row("BIC").click();
   await doubleTap(app.button("Pin to Home"), app.button("Unpin"));
@@ -117,12 +120,14 @@ test("a job cut short by Back or a lock shares nothing and changes nothing", asy
     await interrupt(app.button("Back up now"), by);
   }
   await app.unlock();
+  await expect(app.role("status")).toContainText("no backup was made");
 
   const sheet = { name: "a.csv", buffer: Buffer.from("Title,PIN\nGate,1234") };
   await app.press("Import");
   await app.phone.pick(sheet, () => app.press("Choose file"));
   await interrupt(app.button("Import 1 record"), "lock");
   await app.unlock();
+  await expect(app.role("status")).toContainText("nothing was imported");
   expect(await titles(app)).toEqual(["Savings"]);
   expect((await app.phone.control("snapshot")).backup.lastAt).toBeNull();
 

@@ -76,7 +76,7 @@ function FormOrScanner({ untouched }: { untouched: EditorState }): ReactNode {
     vault.discardDraft(),
   );
   const keepDraft = useDraft();
-  const save = useSave(leave);
+  const save = useSave(untouched, leave);
   return (
     <>
       {scanning ? (

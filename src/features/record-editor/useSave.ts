@@ -6,9 +6,13 @@ import { useEditGuard } from "../../session/useAccess";
 import { useRouter } from "../../session/useRouter";
 import { useToast } from "../../ui/useToast";
 import { useEditor } from "./editor-context";
-import { problemsOf, resultOf } from "./editor-result";
+import type { EditorState } from "./editor-model";
+import { differs, problemsOf, resultOf } from "./editor-result";
 
-export function useSave(leave: (go: () => void) => void): () => Promise<void> {
+export function useSave(
+  untouched: EditorState,
+  leave: (go: () => void) => void,
+): () => Promise<void> {
   const { get, dispatch } = useEditor();
   const vault = useOpenVault();
   const { clock } = usePorts();
@@ -24,7 +28,9 @@ export function useSave(leave: (go: () => void) => void): () => Promise<void> {
       dispatch({ kind: "show", place });
       return;
     }
-    const saved = await vault.saveRecord(resultOf(state));
+    const saved = await (differs(state, untouched)
+      ? vault.saveRecord(resultOf(state))
+      : vault.discardDraft());
     if (!saved.ok) {
       dispatch({ kind: "write-failed", text: editFailureText(saved.reason) });
       dispatch({ kind: "show", place: "top" });
