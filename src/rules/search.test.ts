@@ -59,6 +59,17 @@ it.each(["", " - ", ".*", "corolla passport"])(
   },
 );
 
+it.each([
+  ["(0113) 496 0000", "01134960000"],
+  ["0113 496 0000", "+44 (0)113 496"],
+  ["\u202a+234\u00a0803 123\u20114567\u202c", "0803 123 4567"],
+  ["20–45–77", "204577"],
+  ["Ṅkịta ❤", "nkita ❤️"],
+])("finds the pasted value %j by %j", (value, query) => {
+  const records = [record("Found", { fields: [field("Pasted", value)] })];
+  expect(titles(query, records)).toEqual(["Found"]);
+});
+
 it("ranks titles, then labels, then values", () => {
   const records = [
     record("A", { fields: [field("Place", "By the meter")] }),

@@ -15,9 +15,11 @@ interface Entry {
   readonly labelsEnd: number;
 }
 
-const JOINERS = /['-]/g;
-const JOINERS_OR_SPACE_BY_DIGIT = /['-]| (?:(?=\d)|(?<=\d ))/g;
+const JOINERS = /['()-]/g;
+const JOINERS_OR_SPACE_BY_DIGIT = /['()-]| (?:(?=\d)|(?<=\d ))/g;
 const SPACE_BETWEEN_DIGITS = /(\d)\s+(?=\d)/g;
+/** "+234 803" and "0803" are one number, in Nigeria as in the UK. */
+const COUNTRY_CODE = /\+(?:234|44)\s*0?/g;
 
 const entryOf = memoByIdentity((record: VaultRecord): Entry => {
   let labels = "";
@@ -26,10 +28,9 @@ const entryOf = memoByIdentity((record: VaultRecord): Entry => {
     labels += `\t${field.label}`;
     if (!isSecretField(field)) values += `\t${field.value}`;
   }
-  const text = fold(`${record.title}\n${labels}\n${values}`).replace(
-    JOINERS_OR_SPACE_BY_DIGIT,
-    "",
-  );
+  const text = fold(`${record.title}\n${labels}\n${values}`)
+    .replace(JOINERS_OR_SPACE_BY_DIGIT, "")
+    .replace(COUNTRY_CODE, "0");
   const titleEnd = text.indexOf("\n");
   const labelsEnd = text.indexOf("\n", titleEnd + 1);
   return { record, text, titleEnd, labelsEnd };
@@ -53,7 +54,7 @@ export function searchRecords(
   records: readonly VaultRecord[],
   query: string,
 ): VaultRecord[] {
-  const typed = fold(query).replace(JOINERS, "");
+  const typed = fold(query).replace(JOINERS, "").replace(COUNTRY_CODE, "0");
   // "012 345" is most likely one number, but it may be two.
   const joined = typed.replace(SPACE_BETWEEN_DIGITS, "$1");
   const found = ranked(records, wordsOf(joined));
