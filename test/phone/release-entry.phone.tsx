@@ -82,7 +82,7 @@ async function leaveAndReturnByAlert(): Promise<void> {
   await happen(() => moveApp("active"));
   await press("Forgot PIN", "Back", ...PIN_KEYS);
   await see("Paid on the 25th");
-  await press("Back", "Lock", "Unlock with fingerprint or face");
+  await press("Back", "Back", "Lock", "Unlock with fingerprint or face");
 }
 
 async function visitTheRest(): Promise<void> {
