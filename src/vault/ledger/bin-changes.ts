@@ -4,7 +4,7 @@ import type { BinnedRecord } from "../api";
 import { DAY_MS, isoAt } from "../time";
 import { rehome } from "./category-changes";
 import type { Change, Ledger } from "./ledger";
-import { byRecordId, findEntry, removalOf } from "./pages";
+import { allEntries, byRecordId, findEntry, removalOf } from "./pages";
 
 type Planned = Result<Change, "not-found">;
 
@@ -36,6 +36,22 @@ export function deleteForGood(ledger: Ledger, ids: readonly string[]): Planned {
 
 export function isOverdue({ deletedAt }: BinnedRecord, now: number): boolean {
   return binDaysLeft(deletedAt, now) === 0;
+}
+
+/** A deletion from before the vault began was made under a wrong date. */
+export function redateBin(
+  { facts, pages }: Ledger,
+  now: number,
+): Change | null {
+  const began = Date.parse(facts.trialStart);
+  const misdated = allEntries(pages).filter(
+    ({ deletedAt }) => deletedAt !== null && Date.parse(deletedAt) < began,
+  );
+  if (misdated.length === 0 || now < began) return null;
+  const deletedAt = isoAt(now);
+  return {
+    entries: byRecordId(misdated.map((entry) => ({ ...entry, deletedAt }))),
+  };
 }
 
 /**

@@ -1,4 +1,4 @@
-import { expireBin } from "../ledger/bin-changes";
+import { expireBin, redateBin } from "../ledger/bin-changes";
 import { isWhole } from "../ledger/ledger";
 import { bestEffort } from "../outcome";
 import { filesOn } from "../storage/desk";
@@ -14,7 +14,9 @@ export async function tidyUp(open: Unlocked): Promise<void> {
   const { vault, store } = open;
   if (!isWhole(store.get())) return;
   await bestEffort(sweep(vault, store, filesOn(open.desk)));
-  const expiry = expireBin(store.get(), vault.ports.clock.now());
-  if (expiry) await bestEffort(commit(open, expiry));
+  for (const plan of [redateBin, expireBin]) {
+    const change = plan(store.get(), vault.ports.clock.now());
+    if (change) await bestEffort(commit(open, change));
+  }
   await bestEffort(keepSpareRoom(vault.ports.files));
 }
