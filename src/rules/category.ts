@@ -1,3 +1,4 @@
+import { memoByIdentity } from "./memo";
 import type { Category, FieldDef, FieldType } from "./model";
 import { isLongerThan } from "./text";
 
@@ -151,6 +152,11 @@ export function blankCategory(
 
 export type NameProblem = "empty" | "too-long" | "duplicate";
 
+/** An import checks each new name against all of the others. */
+const keyOfCategory = memoByIdentity(({ name }: Pick<Category, "name">) =>
+  nameKey(name),
+);
+
 /** `others` leaves out the category that is being renamed. */
 export function categoryNameProblem(
   name: string,
@@ -159,7 +165,7 @@ export function categoryNameProblem(
   const key = nameKey(name);
   if (key === "") return "empty";
   if (isLongerThan(name.trim(), NAME_MAX)) return "too-long";
-  const isTaken = others.some((other) => nameKey(other.name) === key);
+  const isTaken = others.some((other) => keyOfCategory(other) === key);
   return isTaken ? "duplicate" : null;
 }
 
