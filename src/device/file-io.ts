@@ -6,7 +6,7 @@ import { asStorageError } from "./no-space";
 const NEARLY_FULL_BYTES = 1024 * 1024;
 
 /** Runs a change to the disk, and names a lack of room when it is the cause. */
-export function writing<Value>(change: () => Value): Value {
+function writing<Value>(change: () => Value): Value {
   try {
     return change();
   } catch (error) {
