@@ -144,3 +144,11 @@ test("the app's own labels come back as hidden as they were, and any other as a 
     expected,
   );
 });
+
+test("twins and letters survive the steps that a large file is cut into", () => {
+  const twin = record({ notes: "₦".repeat(1000) });
+  const { records } = read(textOf(Array.from({ length: 250 }, () => twin)));
+  expect(records.map(({ notes }) => notes)).toEqual(
+    Array.from({ length: 250 }, () => twin.notes),
+  );
+});
