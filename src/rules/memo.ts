@@ -15,3 +15,14 @@ export function memoByIdentity<Key extends object, Value extends {} | null>(
     return value;
   };
 }
+
+/** Works a value out again only when the key differs from the last one. */
+export function memoOfLast<Key, Value>(
+  derive: (key: Key) => Value,
+): (key: Key) => Value {
+  let last: { key: Key; value: Value } | undefined;
+  return (key) => {
+    if (!last || last.key !== key) last = { key, value: derive(key) };
+    return last.value;
+  };
+}

@@ -11,7 +11,7 @@ import {
   today,
 } from "./dates";
 import { isSecretField } from "./field";
-import { memoByIdentity } from "./memo";
+import { memoByIdentity, memoOfLast } from "./memo";
 import type { FieldValue, Reminder, VaultRecord } from "./model";
 import { REMINDERS_MAX } from "./record";
 import {
@@ -68,9 +68,10 @@ export function expiryNote(
 ): { text: string; urgency: Urgency } | null {
   const day = expiryOf(record)?.day;
   if (day === undefined) return null;
-  const urgency = urgencyRule(now)(record, day);
+  const present = today(now);
+  const urgency = urgencyRule(present)(record, day);
   if (urgency === "overdue") return { text: "Expired", urgency };
-  if (day === today(now)) return { text: "Expires today", urgency };
+  if (day === present) return { text: "Expires today", urgency };
   const when = urgency === "soon" ? formatNearDay(day, now) : formatMonth(day);
   return { text: `Expires ${when}`, urgency };
 }
@@ -80,7 +81,7 @@ export function renewalsDue(
   records: readonly VaultRecord[],
   now: number,
 ): Renewal[] {
-  const urgencyOf = urgencyRule(now);
+  const urgencyOf = urgencyRule(today(now));
   const due: Renewal[] = [];
   for (const record of records) {
     const day = expiryOf(record)?.day;
@@ -92,19 +93,16 @@ export function renewalsDue(
 }
 
 /** Works each limit out once, so that judging a record only compares text. */
-function urgencyRule(
-  now: number,
-): (record: VaultRecord, day: string) => Urgency {
-  const present = today(now);
+const urgencyRule = memoOfLast((present: string) => {
   const limits: Record<number, string> = {};
   const limit = (days: number): string =>
     (limits[days] ??= shiftDay(present, days, "day"));
-  return (record, day) => {
+  return (record: VaultRecord, day: string): Urgency => {
     if (day < present) return "overdue";
     if (day > limit(PASSPORT_NOTICE.nearDays)) return "later";
     return day > limit(noticeFor(record).nearDays) ? "later" : "soon";
   };
-}
+});
 
 /** Adds what suits the paper. Gives the same record back if nothing fits. */
 export function withRenewalReminders(

@@ -10,6 +10,8 @@ import { PAGE_MARGIN, SPACE } from "./tokens";
 
 // Otherwise a row added at the top, or a changed search, lands out of view.
 const FROM_THE_TOP = { disabled: true };
+/** How far past the screen's edge rows are drawn ahead. */
+const DRAW_DISTANCE = 250;
 
 interface Props<Item> extends Pick<
   FlashListProps<Item>,
@@ -46,6 +48,7 @@ export function List<Item>({
       ListEmptyComponent={empty ? <Stack padY="md">{empty}</Stack> : null}
       ItemSeparatorComponent={dividers ? Divider : undefined}
       contentContainerStyle={styles.content}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={FROM_THE_TOP}
       keyboardShouldPersistTaps="handled"
     />

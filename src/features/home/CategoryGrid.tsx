@@ -2,7 +2,7 @@ import { type ReactNode, useMemo } from "react";
 
 import { CategoryBadge } from "../../parts/CategoryBadge";
 import { countOf, formatCount } from "../../rules/plural";
-import { useSnapshot } from "../../session/context";
+import { useSelected } from "../../session/context";
 import { useEditGuard } from "../../session/useAccess";
 import { useRouter } from "../../session/useRouter";
 import { Grid } from "../../ui/Grid";
@@ -13,7 +13,8 @@ import { countsByCategory } from "./home-model";
 export function CategoryGrid(): ReactNode {
   const router = useRouter();
   const guard = useEditGuard();
-  const { categories, records } = useSnapshot();
+  const categories = useSelected((snapshot) => snapshot.categories);
+  const records = useSelected((snapshot) => snapshot.records);
   const counts = useMemo(() => countsByCategory(records), [records]);
 
   return (

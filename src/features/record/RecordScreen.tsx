@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
 import { CategoryBadge } from "../../parts/CategoryBadge";
 import { CodeRow } from "../../parts/CodeRow";
@@ -93,7 +93,11 @@ export function RecordScreen({
   );
 }
 
-function Contents({ record }: { record: VaultRecord }): ReactNode {
+const Contents = memo(function Contents({
+  record,
+}: {
+  record: VaultRecord;
+}): ReactNode {
   const router = useRouter();
   return (
     <>
@@ -126,7 +130,7 @@ function Contents({ record }: { record: VaultRecord }): ReactNode {
       {record.notes !== "" && <NotesSection record={record} />}
     </>
   );
-}
+});
 
 function hasOnlyTitle(record: VaultRecord): boolean {
   const { fields, attachments, links, reminders, notes, otpSecret } = record;
