@@ -58,7 +58,7 @@ export async function openRow<Value>(
 }
 
 /** Gives a value or null for each slot, in order. Throws if the store does. */
-export async function readSlots<Value>(
+async function readSlots<Value>(
   vault: Keyed,
   slots: readonly Slot[],
 ): Promise<(Value | null)[]> {
