@@ -1,12 +1,6 @@
-import type { App } from "./support/app";
 import { expect, test } from "./support/test";
 
 const DAY_MS = 86_400_000;
-
-async function titles(app: App): Promise<string[]> {
-  const { records } = await app.phone.control("snapshot");
-  return records.map(({ title }) => title);
-}
 
 test("the bin counts the days, restores, deletes for good and empties", async ({
   app,
@@ -41,7 +35,7 @@ test("the bin counts the days, restores, deletes for good and empties", async ({
   await expect(app.heading("Delete 2 records for good?")).toBeVisible();
   await app.press("Delete for good");
   await expect(app.text(/^Nothing here/)).toBeVisible();
-  expect(await titles(app)).toEqual(["Savings"]);
+  expect(await app.storedTitles()).toEqual(["Savings"]);
 });
 
 test("history names what changed, masks secrets and restores a version", async ({

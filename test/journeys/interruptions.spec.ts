@@ -1,7 +1,6 @@
 import type { Locator } from "@playwright/test";
 
 import { TEST_PIN } from "../../dev/test-login";
-import type { App } from "./support/app";
 import { expect, test } from "./support/test";
 import { DAY, MINUTE } from "./support/time";
 
@@ -21,11 +20,6 @@ function interrupt(control: Locator, by: "lock" | "back"): Promise<void> {
     if (how === "lock") await window.papertinDev.lock();
     else screen?.querySelector<HTMLElement>("[aria-label=Back]")?.click();
   }, by);
-}
-
-async function titles(app: App): Promise<string[]> {
-  const { records } = await app.phone.control("snapshot");
-  return records.map(({ title }) => title);
 }
 
 test("a double tap acts once, and never on what comes up under it", async ({
@@ -95,7 +89,7 @@ test("an edit waits behind the Paywall, and is saved after buying", async ({
   await app.unlock();
   await app.press("Choose annual plan");
   await app.save();
-  expect(await titles(app)).toEqual(["Half typed"]);
+  expect(await app.storedTitles()).toEqual(["Half typed"]);
 });
 
 test("a job cut short by Back or a lock shares nothing and changes nothing", async ({
@@ -128,7 +122,7 @@ test("a job cut short by Back or a lock shares nothing and changes nothing", asy
   await interrupt(app.button("Import 1 record"), "lock");
   await app.unlock();
   await expect(app.role("status")).toContainText("nothing was imported");
-  expect(await titles(app)).toEqual(["Savings"]);
+  expect(await app.storedTitles()).toEqual(["Savings"]);
   expect((await app.phone.control("snapshot")).backup.lastAt).toBeNull();
 
   await app.row("Back up").click();

@@ -72,6 +72,7 @@ test("a fingerprint unlocks, except in a lockout or after 14 days without the PI
   await expect(app.role("switch")).toBeChecked();
   await app.phone.control("lock");
   await fingerprint.click();
+  await app.openTab("Home");
   await app.press("Lock");
 
   await app.typePin("000000".repeat(5));

@@ -141,6 +141,11 @@ export class App {
     await expect(this.button("Edit record")).toBeVisible();
   }
 
+  async storedTitles(): Promise<string[]> {
+    const { records } = await this.phone.control("snapshot");
+    return records.map(({ title }) => title);
+  }
+
   /** A row or tile, whose name goes on after its title. */
   row(title: string): Locator {
     return this.role("button").filter({ has: this.text(title) });
