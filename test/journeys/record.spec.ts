@@ -67,7 +67,7 @@ test("a link names its real host, and opens only once confirmed", async ({
 test("a PDF is read page by page, zoomed, shared unchanged and removed", async ({
   app,
 }) => {
-  const letter = await letterPdf();
+  const letter = letterPdf();
   await app.start([{ title: "Letter", attachments: { "bank.pdf": letter } }]);
   await app.openRecord("Letter");
   await app.row("bank.pdf").click();
