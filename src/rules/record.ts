@@ -99,29 +99,35 @@ export function recordProblem(record: VaultRecord): RecordProblem | null {
 
 type Titled = Pick<VaultRecord, "id" | "title">;
 
-/**
- * Each run of digits is led by its length, which puts "Flat 2" before
- * "Flat 10". The id settles a tie.
- */
-function titleKey({ id, title }: Titled): string {
-  return `${fold(title).replace(/\d+/g, ledByLength)}\0${id}`;
+interface Sortable<Item extends Titled = Titled> {
+  readonly record: Item;
+  readonly key: string;
+}
+
+/** Each run of digits is led by its length, so "Flat 2" precedes "Flat 10". */
+function sortable<Item extends Titled>(record: Item): Sortable<Item> {
+  return { record, key: fold(record.title).replace(/\d+/g, ledByLength) };
 }
 
 function ledByLength(digits: string): string {
   return `0${String.fromCharCode(digits.length)}${digits}`;
 }
 
-const knownTitleKey = memoByIdentity(titleKey);
+function compareSortable(a: Sortable, b: Sortable): number {
+  return compareText(a.key, b.key) || compareText(a.record.id, b.record.id);
+}
+
+const knownSortable = memoByIdentity(sortable<Titled>);
 
 export function compareByTitle(a: Titled, b: Titled): number {
-  return compareText(knownTitleKey(a), knownTitleKey(b));
+  return compareSortable(knownSortable(a), knownSortable(b));
 }
 
 export function sortByTitle<Item extends Titled>(
   records: readonly Item[],
 ): Item[] {
   return records
-    .map((record) => ({ record, key: titleKey(record) }))
-    .sort((a, b) => compareText(a.key, b.key))
+    .map(sortable)
+    .sort(compareSortable)
     .map(({ record }) => record);
 }

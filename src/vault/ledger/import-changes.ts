@@ -1,4 +1,5 @@
 import { fail, type Result, succeed } from "../../ports/result";
+import { sortByTitle } from "../../rules/record";
 import type { ImportBatch } from "../api";
 import type { Counter } from "../archive/counter";
 import { inBatches } from "../storage/rows";
@@ -20,7 +21,9 @@ export async function importRecords(
   if (!facts.ok) return facts;
   const held = byRecordId(allEntries(ledger.pages));
   const entries = new Map<string, Entry>();
-  for (const some of inBatches(batch.records, RECORDS_PER_COUNT)) {
+  // Pages that are already in order make the sort at each unlock cheap.
+  const records = sortByTitle(batch.records);
+  for (const some of inBatches(records, RECORDS_PER_COUNT)) {
     if (!(await count(0))) return fail("cancelled");
     for (const given of some) {
       if (held.has(given.id) || entries.has(given.id)) return fail("invalid");
