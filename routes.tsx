@@ -30,6 +30,7 @@ import { RecoveryScreen } from "./src/features/unlock/RecoveryScreen";
 import { UnlockScreen } from "./src/features/unlock/UnlockScreen";
 import type { Routes } from "./src/session/route-types";
 import { useOpenRouting } from "./src/session/useOpenRouting";
+import { LargeButtons } from "./src/ui/Button";
 import { Navigation, useStackOptions } from "./src/ui/Navigation";
 import { ThemeProvider } from "./src/ui/ThemeProvider";
 
@@ -66,21 +67,23 @@ function Navigator({ children }: { children: ReactNode }): ReactNode {
 export function FirstRunRoutes(): ReactNode {
   return (
     <ThemeProvider scheme="dark">
-      <Navigation>
-        <Navigator>
-          <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
-          <Stack.Screen
-            name="Setup"
-            getComponent={() => SetupScreen}
-            options={STEPS}
-          />
-          <Stack.Screen
-            name="Restore"
-            getComponent={() => RestoreScreen}
-            options={STEPS}
-          />
-        </Navigator>
-      </Navigation>
+      <LargeButtons value>
+        <Navigation>
+          <Navigator>
+            <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
+            <Stack.Screen
+              name="Setup"
+              getComponent={() => SetupScreen}
+              options={STEPS}
+            />
+            <Stack.Screen
+              name="Restore"
+              getComponent={() => RestoreScreen}
+              options={STEPS}
+            />
+          </Navigator>
+        </Navigation>
+      </LargeButtons>
     </ThemeProvider>
   );
 }

@@ -11,7 +11,7 @@ export function AlertsOffNotice(): ReactNode {
   if (permission === null || permission === "granted") return null;
   return (
     <Notice
-      text="Notifications are off, so reminders will not alert you."
+      text="Notifications are off, so reminders will not alert."
       action={
         permission === "unasked"
           ? { label: "Allow notifications", onPress: request }

@@ -12,6 +12,8 @@ import { Ring } from "../ui/Ring";
 import { RowFrame } from "../ui/RowFrame";
 import { Stack } from "../ui/Stack";
 import { Text } from "../ui/Text";
+import { useIsCramped } from "../ui/useIsCramped";
+import { ValueText } from "../ui/ValueText";
 
 const HURRY_SECONDS = 5;
 
@@ -54,13 +56,13 @@ export const CodeRow = memo(function CodeRow({
     >
       <Stack gap="none" grow>
         {title ? (
-          <Text variant="small" tone="second">
+          <Text variant="small" tone="second" numberOfLines={3}>
             {title}
           </Text>
         ) : null}
-        <Text variant="headline">
+        <ValueText variant="headline">
           {`${code.slice(0, half)} ${code.slice(half)}`}
-        </Text>
+        </ValueText>
       </Stack>
     </RowFrame>
   );
@@ -68,13 +70,14 @@ export const CodeRow = memo(function CodeRow({
 
 function Countdown({ period }: { period: number }): ReactNode {
   const left = period - (Math.floor(useNow("second") / 1000) % period);
+  const isCramped = useIsCramped();
   const isEnding = left <= HURRY_SECONDS;
   return (
     <Inline gap="md" pad="sm">
       <Text variant="small" tone={isEnding ? "expiring" : "third"}>
         {`${left} s`}
       </Text>
-      <Ring fraction={left / period} />
+      {!isCramped && <Ring fraction={left / period} />}
     </Inline>
   );
 }

@@ -14,6 +14,7 @@ import { IconButton } from "../ui/IconButton";
 import { RowFrame } from "../ui/RowFrame";
 import { Stack } from "../ui/Stack";
 import { Text } from "../ui/Text";
+import { ValueText } from "../ui/ValueText";
 
 interface Props {
   field: FieldValue;
@@ -59,9 +60,9 @@ export function FieldRow({ field, caption, onPress }: Props): ReactNode {
         <Text variant="label" tone="third">
           {heading}
         </Text>
-        <Text mono={field.type === "secret" && !isMasked}>
+        <ValueText mono={field.type === "secret" && !isMasked}>
           {isMasked ? maskedValue(field) : shownValue(field)}
-        </Text>
+        </ValueText>
       </Stack>
     </RowFrame>
   );

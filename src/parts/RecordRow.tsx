@@ -1,7 +1,9 @@
 import { memo, type ReactNode } from "react";
 
+import { formatStamp } from "../rules/dates";
 import type { VaultRecord } from "../rules/model";
 import { countOf } from "../rules/plural";
+import { recordHint } from "../rules/record-hint";
 import { expiryNote } from "../rules/renewal";
 import { useCategory } from "../session/context";
 import { useNow } from "../session/useNow";
@@ -26,19 +28,25 @@ export const RecordRow = memo(function RecordRow({
 
   const details = [
     showsCategory && category?.name,
-    record.owner,
-    attachments > 0 && countOf(attachments, "attachment"),
-    isFarOff && expiry.text,
-  ];
+    record.owner || recordHint(record),
+    !showsCategory && attachments > 0 && countOf(attachments, "attachment"),
+  ].filter(Boolean);
+  if (isFarOff) {
+    details.push(details.length > 0 ? midSentence(expiry.text) : expiry.text);
+  }
   return (
     <Row
       variant="page"
       leading={<CategoryBadge category={category} size={38} />}
       title={record.title}
-      detail={details.filter(Boolean).join(" · ")}
+      detail={details.join(" · ") || `Updated ${formatStamp(record.updatedAt)}`}
       value={isFarOff ? null : expiry?.text}
       valueTone={expiry?.urgency === "overdue" ? "danger" : "expiring"}
       onPress={() => router.navigate("Record", { recordId: record.id })}
     />
   );
 });
+
+function midSentence(text: string): string {
+  return text.charAt(0).toLowerCase() + text.slice(1);
+}

@@ -57,8 +57,8 @@ export function Scanner({
         };
     const footer = (
       <>
-        <Button variant="filled" {...remedy} />
         {leave}
+        <Button variant="filled" {...remedy} />
       </>
     );
     return (

@@ -119,7 +119,6 @@ export function WordsForm({
       </Slot>
       <Button
         variant="filled"
-        large
         label={submitLabel}
         busyLabel={busyLabel}
         onPress={submit}

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { createContext, type ReactNode, use } from "react";
 import { StyleSheet } from "react-native";
 
 import { Icon, type IconName } from "./Icon";
@@ -15,11 +15,12 @@ const VARIANTS = {
   destructive: { tone: "danger", outline: "danger" },
 } as const;
 
+/** True on first-run screens, whose buttons are 52 points tall. */
+export const LargeButtons = createContext(false);
+
 interface Props extends Action {
   /** Outlined by default, since a view has at most one filled button. */
   variant?: keyof typeof VARIANTS;
-  /** The 52-point button of first-run screens. */
-  large?: boolean;
   icon?: IconName;
   disabled?: boolean;
   /** Also true by itself while a promise from `onPress` is pending. */
@@ -32,13 +33,13 @@ export function Button({
   label,
   onPress,
   variant = "outlined",
-  large,
   icon,
   disabled,
   busy = false,
   busyLabel = label,
   "aria-label": name,
 }: Props): ReactNode {
+  const isLarge = use(LargeButtons);
   const palette = usePalette();
   const { run, isRunning } = useSingleRun(() => busy || onPress());
   const isBusy = busy || isRunning;
@@ -53,7 +54,8 @@ export function Button({
       onPress={run}
       style={[
         styles.button,
-        large && styles.large,
+        isLarge && styles.large,
+        icon && styles.withIcon,
         outline && { borderColor: palette[disabled ? "edge" : outline] },
       ]}
     >
@@ -77,5 +79,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: "transparent",
   },
+  withIcon: { paddingHorizontal: 10 },
   large: { minHeight: 52, borderRadius: RADIUS.container },
 });

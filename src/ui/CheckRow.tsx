@@ -6,7 +6,8 @@ import { Row, type RowContent } from "./Row";
 import type { RowFrameProps } from "./RowFrame";
 import { usePalette } from "./theme";
 
-interface Props extends RowContent, Pick<RowFrameProps, "variant"> {
+interface Props
+  extends RowContent, Pick<RowFrameProps, "variant" | "aria-label"> {
   /** A radio is round, for one choice among several. */
   role?: "checkbox" | "radio";
   checked: boolean;

@@ -1,15 +1,20 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { IconButton } from "./IconButton";
 import { Inline } from "./Inline";
 import { Text } from "./Text";
 import { usePalette } from "./theme";
 import { PAGE_MARGIN, SPACE } from "./tokens";
+import { useIsCramped } from "./useIsCramped";
 import type { Press } from "./useSingleRun";
 
 /** The header does not scroll, so it must leave room for what does. */
 const TITLE_MAX_SCALE = 1.4;
+/** A longer title is set smaller, so that more of it shows. */
+const SHORT_TITLE = 28;
+/** In less, the title needs the room that a logo or badge would take. */
+const WIDTH_FOR_LEADING = 340;
 
 export interface HeaderProps {
   title?: string;
@@ -35,6 +40,9 @@ export function Header({
   quietActions,
 }: HeaderProps): ReactNode {
   const { divider } = usePalette();
+  const { width, fontScale } = useWindowDimensions();
+  const isCramped = useIsCramped();
+  const sharesRoom = Boolean(subtitle) || (isCramped && Boolean(actions));
   const leave = onBack ?? onClose;
   if (!title && !leave && !actions) return null;
   return (
@@ -48,13 +56,15 @@ export function Header({
           />
         </View>
       )}
-      {leading}
+      {width / fontScale >= WIDTH_FOR_LEADING && leading}
       <View style={styles.titles}>
         {title ? (
           <Text
             role="heading"
-            variant={subtitle ? "strong" : "title"}
-            numberOfLines={3}
+            variant={
+              sharesRoom || title.length > SHORT_TITLE ? "strong" : "title"
+            }
+            numberOfLines={4}
             maxFontSizeMultiplier={TITLE_MAX_SCALE}
           >
             {title}

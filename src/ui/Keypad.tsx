@@ -47,7 +47,7 @@ export function Keypad({
       onPress={() => onDigit(digit)}
       style={[shape, card]}
     >
-      <Text variant="key" tone={tone} maxFontSizeMultiplier={1.4}>
+      <Text variant="key" tone={tone}>
         {digit}
       </Text>
     </Tap>

@@ -5,6 +5,10 @@ import { Icon, type IconName } from "./Icon";
 import { RowFrame, type RowFrameProps } from "./RowFrame";
 import { Text } from "./Text";
 import type { Tone } from "./tokens";
+import { useIsCramped } from "./useIsCramped";
+
+/** A longer title needs the row's whole width, so the value goes under it. */
+const SHORT_TITLE = 32;
 
 export interface RowContent {
   title: string;
@@ -40,10 +44,17 @@ export function Row({
   const titleTone = frame.disabled ? "disabled" : tone;
   const hasChevron =
     mark === undefined && frame.onPress !== undefined && !frame.trailing;
+  const isCramped = useIsCramped();
+  const isStacked = isCramped || title.length > SHORT_TITLE;
+  const note = value ? (
+    <Text variant="small" tone={valueTone} align={isStacked ? "left" : "right"}>
+      {value}
+    </Text>
+  ) : null;
   return (
     <RowFrame {...frame}>
-      {icon && <Icon name={icon} tone={titleTone} />}
-      {leading}
+      {!isCramped && icon && <Icon name={icon} tone={titleTone} />}
+      {!isCramped && leading}
       <View style={styles.lines}>
         <Text
           variant={frame.variant === "page" ? "strong" : "body"}
@@ -56,14 +67,9 @@ export function Row({
             {detail}
           </Text>
         ) : null}
+        {isStacked && note}
       </View>
-      {value ? (
-        <View style={styles.value}>
-          <Text variant="small" tone={valueTone} align="right">
-            {value}
-          </Text>
-        </View>
-      ) : null}
+      {!isStacked && note && <View style={styles.value}>{note}</View>}
       {hasChevron ? (
         <Icon
           name="chevron-forward"

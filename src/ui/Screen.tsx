@@ -8,6 +8,7 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { Divider } from "./Divider";
 import { Header, type HeaderProps } from "./Header";
 import { Stack } from "./Stack";
 import { useTheme } from "./theme";
@@ -56,7 +57,8 @@ function Page({
   const isOnTop = useIsOnTop();
   useBackPress(header.onBack ?? header.onClose);
 
-  const isFooterInline = useIsShortWindow() && footerFollows;
+  const isShort = useIsShortWindow();
+  const isFooterInline = isShort && footerFollows;
   const pinned = isFooterInline ? null : footer;
   const hasFoot = Boolean(pinned) || Boolean(tabBar);
   const ground = {
@@ -91,6 +93,7 @@ function Page({
           )}
           {isOnTop && <ToastLine />}
         </View>
+        {pinned && isShort ? <Divider /> : null}
         {pinned ? (
           <Stack gap="sm" padY="md" gutter>
             {pinned}

@@ -17,6 +17,14 @@ const VALUE_VARIANTS = new Set<TextVariant>([
   "body",
 ]);
 
+/** Big type grows less than body text, or its words would break in two. */
+const MAX_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.2,
+  headline: 1.4,
+  key: 1.4,
+  title: 1.7,
+};
+
 interface Props extends Omit<TextProps, "style"> {
   variant?: TextVariant;
   tone?: Tone;
@@ -41,6 +49,7 @@ export function Text({
   const palette = usePalette();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_SCALES[variant]}
       {...rest}
       style={[
         styles.text,

@@ -92,6 +92,8 @@ export function TextField({
             {leading ? <View style={styles.leading}>{leading}</View> : null}
             <NativeInput
               {...native}
+              // Lifts Paper's limit, so that input grows with the text around it.
+              maxFontSizeMultiplier={0}
               placeholderTextColor={palette.third}
               style={[
                 styles.input,

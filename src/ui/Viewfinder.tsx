@@ -35,5 +35,10 @@ const styles = StyleSheet.create({
     padding: PAGE_MARGIN,
     overflow: "hidden",
   },
-  guide: { width: "100%", borderWidth: 2, borderRadius: RADIUS.container },
+  guide: {
+    width: "100%",
+    maxHeight: "100%",
+    borderWidth: 2,
+    borderRadius: RADIUS.container,
+  },
 });

@@ -56,7 +56,6 @@ export function ArchiveStep({
       <ErrorText text={refusal} />
       <Button
         variant="filled"
-        large
         label="Choose backup file"
         busyLabel="Opening…"
         onPress={steps.pickFile}

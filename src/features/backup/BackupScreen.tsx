@@ -28,11 +28,10 @@ export function BackupScreen({ navigation }: ScreenProps<"Backup">): ReactNode {
     const footer = (
       <>
         <Button
-          large
           label="Check a backup"
           onPress={() => navigation.replace("CheckBackup")}
         />
-        <Button variant="filled" large label="Done" onPress={leave} />
+        <Button variant="filled" label="Done" onPress={leave} />
       </>
     );
     return (
@@ -58,7 +57,6 @@ export function BackupScreen({ navigation }: ScreenProps<"Backup">): ReactNode {
       <ErrorText text={error} />
       <Button
         variant="filled"
-        large
         label="Back up now"
         busy={isRunning}
         busyLabel="Backing up…"

@@ -67,7 +67,7 @@ export function CheckBackupScreen({
     <Screen
       title={TITLE}
       onBack={leave}
-      footer={<Button variant="filled" large label="Done" onPress={leave} />}
+      footer={<Button variant="filled" label="Done" onPress={leave} />}
     >
       <Intro
         title="This backup works"

@@ -47,7 +47,6 @@ export function DamagedScreen({
       <ErrorText text={hasTried ? "The vault still does not open." : null} />
       <Button
         variant={state.damage === "lost" ? "outlined" : "filled"}
-        large
         label="Try again"
         busyLabel="Trying…"
         onPress={tryAgain}

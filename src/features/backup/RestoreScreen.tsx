@@ -81,7 +81,6 @@ export function RestoreScreen({
         footer={
           <Button
             variant="filled"
-            large
             label="Try again"
             onPress={() => restore(setback.pin)}
           />

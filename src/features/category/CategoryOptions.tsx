@@ -32,7 +32,7 @@ export function CategoryOptions({
         onDismiss={close}
         options={[
           { icon: "options", label: "Edit category", onPress: edit },
-          { icon: "pencil", label: "Rename category", onPress: edit },
+          { icon: "create", label: "Rename category", onPress: edit },
           {
             icon: "trash",
             label: "Delete category",

@@ -6,6 +6,7 @@ import { countOf } from "../../rules/plural";
 import { useSnapshot } from "../../session/context";
 import type { ScreenProps } from "../../session/route-types";
 import { Button } from "../../ui/Button";
+import { ErrorText } from "../../ui/ErrorText";
 import { Group } from "../../ui/Group";
 import { Intro } from "../../ui/Intro";
 import { Notice } from "../../ui/Notice";
@@ -45,7 +46,7 @@ export function ExportScreen({ navigation }: ScreenProps<"Export">): ReactNode {
       <Screen
         title={TITLE}
         onBack={leave}
-        footer={<Button variant="filled" large label="Done" onPress={leave} />}
+        footer={<Button variant="filled" label="Done" onPress={leave} />}
       >
         <Intro
           title="CSV file made"
@@ -69,8 +70,8 @@ export function ExportScreen({ navigation }: ScreenProps<"Export">): ReactNode {
 
   const footer = (
     <>
-      {stage.error !== null && <Notice tone="danger" text={stage.error} />}
-      <Button variant="filled" large label="Continue" onPress={askPin} />
+      <ErrorText text={stage.error} />
+      <Button variant="filled" label="Continue" onPress={askPin} />
     </>
   );
   return (

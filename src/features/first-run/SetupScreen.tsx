@@ -63,14 +63,12 @@ export function SetupScreen({ navigation }: ScreenProps<"Setup">): ReactNode {
         footer={
           <>
             <Button
-              large
               label="Save as PDF"
               busyLabel="Making PDF…"
               onPress={sheet.savePdf}
             />
             <Button
               variant="filled"
-              large
               label="Continue"
               onPress={() => setStep({ number: 3, pin })}
             />

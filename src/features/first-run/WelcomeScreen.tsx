@@ -57,13 +57,11 @@ export function WelcomeScreen({
         <Stack gap="sm">
           <Button
             variant="filled"
-            large
             label="Create vault"
             onPress={() => navigation.navigate("Setup")}
           />
           <Button
             variant="quiet"
-            large
             label="Restore with phrase"
             onPress={() => navigation.navigate("Restore", { from: "backup" })}
           />

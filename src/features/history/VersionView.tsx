@@ -50,7 +50,6 @@ export function VersionView({
       <ErrorText text={error} />
       <Button
         variant="filled"
-        large
         label="Restore version"
         busyLabel="Restoring…"
         onPress={() => guard(restore)}

@@ -24,12 +24,11 @@ export function DoneStep({
   const footer = (
     <StepFooter importer={importer}>
       <Button
-        large
         label="Undo import"
         busyLabel="Undoing…"
         onPress={() => importer.undo(preview)}
       />
-      <Button variant="filled" large label="Done" onPress={onDone} />
+      <Button variant="filled" label="Done" onPress={onDone} />
     </StepFooter>
   );
   return (

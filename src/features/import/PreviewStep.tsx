@@ -33,12 +33,11 @@ export function PreviewStep({ importer, preview, onList }: Props): ReactNode {
       {hasNew ? (
         <Button
           variant="filled"
-          large
           label={`Import ${countOf(plan.records.length, "record")}`}
           onPress={() => guard(() => importer.commit(preview))}
         />
       ) : (
-        <Button large label="Start again" onPress={startOver} />
+        <Button label="Start again" onPress={startOver} />
       )}
     </StepFooter>
   );

@@ -18,14 +18,12 @@ export function StartStep({ importer, onBack }: Props): ReactNode {
   const footer = (
     <StepFooter importer={importer}>
       <Button
-        large
         icon="qr-code"
         label="Scan transfer codes"
         onPress={() => importer.goTo("scan")}
       />
       <Button
         variant="filled"
-        large
         label="Choose file"
         onPress={importer.chooseFile}
       />

@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 
 import { JobProgress } from "../../parts/JobProgress";
-import { Notice } from "../../ui/Notice";
-import { Stack } from "../../ui/Stack";
+import { ErrorText } from "../../ui/ErrorText";
 import type { Importer } from "./useImport";
 
 interface Props {
@@ -15,9 +14,9 @@ export function StepFooter({ importer, children }: Props): ReactNode {
   const { work, error } = importer;
   if (work) return <JobProgress {...work} />;
   return (
-    <Stack gap="lg">
-      {error !== null && <Notice tone="danger" text={error} />}
-      <Stack gap="sm">{children}</Stack>
-    </Stack>
+    <>
+      <ErrorText text={error} />
+      {children}
+    </>
   );
 }

@@ -6,12 +6,13 @@ import type { ScreenProps } from "../../session/route-types";
 import type { StoreFailure } from "../../session/subscription";
 import { useAccess } from "../../session/useAccess";
 import { Button } from "../../ui/Button";
+import { ErrorText } from "../../ui/ErrorText";
 import { Group } from "../../ui/Group";
 import { Intro } from "../../ui/Intro";
-import { Notice } from "../../ui/Notice";
 import { Row } from "../../ui/Row";
 import { Screen } from "../../ui/Screen";
 import { Section } from "../../ui/Section";
+import { useIsCramped } from "../../ui/useIsCramped";
 import { useToast } from "../../ui/useToast";
 import { standingText, storeFailureText } from "./paywall-text";
 
@@ -31,6 +32,7 @@ export function PaywallScreen({
     <Screen
       title="Subscription"
       onClose={navigation.goBack}
+      footerFollows={useIsCramped()}
       footer={access.kind !== "subscribed" && <Offers />}
     >
       <Intro {...standingText(access)} />
@@ -73,7 +75,7 @@ function Offers(): ReactNode {
 
   return (
     <>
-      {failure && <Notice tone="danger" text={storeFailureText(failure)} />}
+      <ErrorText text={failure && storeFailureText(failure)} />
       {OFFERS.map(({ offer, ...button }) => (
         <Button
           key={offer}

@@ -37,7 +37,7 @@ export function EditorForm({
       actions={
         <Button
           label="Save"
-          busyLabel="Saving"
+          busyLabel="Saving…"
           variant="filled"
           disabled={isAttaching}
           onPress={onSave}

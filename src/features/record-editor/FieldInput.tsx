@@ -12,6 +12,7 @@ import { TextField } from "../../ui/TextField";
 import { useEdited, useProblem } from "./editor-context";
 import { type EditorField, nameOf } from "./field-list";
 import { Suggestions } from "./Suggestions";
+import { useGroupedText } from "./useGroupedText";
 import { useTyping } from "./useTyping";
 
 export type FieldChange = (change: Partial<EditorField>) => void;
@@ -59,6 +60,7 @@ export function FieldInput({
   trailing,
 }: FieldControlProps & { trailing: ReactNode }): ReactNode {
   const { isTyping, onType, onBlur } = useTyping();
+  const grouped = useGroupedText(field);
   const [wasFocused, setWasFocused] = useState(false);
   const error = useProblem(`field:${field.key}`);
   const warning = useEdited(({ record }) => typoWarning(field, record));
@@ -74,6 +76,7 @@ export function FieldInput({
     <Stack gap="sm">
       <TextField
         {...common}
+        value={grouped.text}
         secret={isSecret && !field.isExposed}
         sensitive={isSecret}
         capitals={field.type === "text" && IN_CAPITALS.test(field.label)}
@@ -83,10 +86,13 @@ export function FieldInput({
         warning={isTyping ? null : warning}
         hint={networkOf(field)}
         onFocus={() => setWasFocused(true)}
-        onBlur={onBlur}
+        onBlur={() => {
+          onBlur();
+          grouped.regroup();
+        }}
         onChangeText={(text) => {
           onType();
-          setValue(isMonthAndYear ? withSlash(text) : text);
+          setValue(grouped.take(isMonthAndYear ? withSlash(text) : text));
         }}
       />
       {wasFocused && definition?.choices && (

@@ -37,7 +37,7 @@ function valueOptions({ field, onChange }: FieldControlProps): SheetOption[] {
   const { type, value, isSecret, isPinned } = field;
   const options: SheetOption[] = [
     {
-      icon: "pin",
+      icon: "star",
       label: isPinned ? "Unpin from Home" : "Pin to Home",
       onPress: () => onChange({ isPinned: !isPinned }),
     },
@@ -77,7 +77,7 @@ export function FieldMenu({
         ...generatorOptions(control, (length) => bytes.random(length)),
         ...valueOptions(control),
         {
-          icon: "pencil",
+          icon: "create",
           label: "Rename or change type",
           disabled: control.definition?.required,
           onPress: () => dispatch({ kind: "name-field", key }),

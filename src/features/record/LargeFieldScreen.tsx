@@ -18,6 +18,7 @@ import { Grid } from "../../ui/Grid";
 import { Screen } from "../../ui/Screen";
 import { Stack } from "../../ui/Stack";
 import { Text } from "../../ui/Text";
+import { ValueText } from "../../ui/ValueText";
 import { GoneScreen } from "./GoneScreen";
 import { OpenLinkDialog } from "./OpenLinkDialog";
 
@@ -81,13 +82,13 @@ export function LargeFieldScreen({
           role="group"
           aria-label={isMasked ? "Hidden" : spokenValue(field)}
         >
-          <Text
+          <ValueText
             variant={TOO_LONG_FOR_DISPLAY.test(value) ? "headline" : "display"}
             align="center"
-            mono={field.type === "secret" && !isMasked}
+            mono={field.type === "secret" || isMasked}
           >
             {value}
-          </Text>
+          </ValueText>
         </Stack>
         {isSecret && (
           <Button

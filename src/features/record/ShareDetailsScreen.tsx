@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 
-import { isSecretField, shownValue } from "../../rules/field";
+import { isSecretField, shownValue, spokenValue } from "../../rules/field";
 import type { FieldValue, VaultRecord } from "../../rules/model";
 import { usePorts, useRecord } from "../../session/context";
 import type { ScreenProps } from "../../session/route-types";
@@ -63,6 +63,7 @@ function ShareDetails({ record }: { record: VaultRecord }): ReactNode {
           {details.map((field, index) => (
             <CheckRow
               key={index}
+              aria-label={`${field.label}: ${isSecretField(field) ? "secret" : spokenValue(field)}`}
               title={field.label}
               detail={isSecretField(field) ? "Secret" : shownValue(field)}
               checked={ticked.includes(field)}

@@ -49,7 +49,6 @@ export function UnlockScreen({ navigation }: ScreenProps<"Unlock">): ReactNode {
       />
       <Button
         variant="quiet"
-        large
         label="Forgot PIN"
         onPress={() => navigation.navigate("Recovery", { cause: "forgot-pin" })}
       />
