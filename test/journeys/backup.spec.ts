@@ -7,6 +7,7 @@ import { phraseFromEntropy } from "../../src/rules/phrase";
 import { runReader } from "../archive/reader";
 import { flipped, fromTheFuture } from "../archive/sample";
 import type { App } from "./support/app";
+import { loseDatabase } from "./support/disk";
 import type { TestFile } from "./support/phone";
 import { expect, test } from "./support/test";
 
@@ -80,25 +81,6 @@ function expectReaderToFindEveryByte({ buffer }: TestFile, name: string): void {
   expect(read("records.json").toString()).toContain("A01234567");
   expect(read("attachments/1-Data_page.pdf").equals(SCAN)).toBe(true);
   expect(read("attachments/2-Photo.jpg").equals(PHOTO)).toBe(true);
-}
-
-async function loseDatabase(app: App): Promise<void> {
-  await app.phone.control("lock");
-  // A page of the same origin without the app, which holds the database open.
-  await app.page.route("/blank", (route) =>
-    route.fulfill({ contentType: "text/html", body: "" }),
-  );
-  await app.page.goto("/blank");
-  await app.page.evaluate(
-    () =>
-      new Promise<void>((resolve) => {
-        indexedDB
-          .deleteDatabase("papertin")
-          .addEventListener("success", () => resolve());
-      }),
-  );
-  await app.launch();
-  await expect(app.heading("Your vault is damaged")).toBeVisible();
 }
 
 test("a backup restores byte for byte on a new phone, and the reader opens it", async ({

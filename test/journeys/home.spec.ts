@@ -1,4 +1,5 @@
 import type { RecordSeed } from "../../dev/seed";
+import { spoilPages } from "./support/disk";
 import { expect, test } from "./support/test";
 import { DAY } from "./support/time";
 
@@ -125,30 +126,9 @@ test("the Codes tab draws only the codes in view, and keeps them live", async ({
 
 test("Home offers to repair a damaged page, and its records return", async ({
   app,
-  page,
 }) => {
   await app.start([METER, BANK]);
-  await app.phone.control("lock");
-  await page.evaluate(async () => {
-    const opening = indexedDB.open("papertin");
-    await new Promise((done) => opening.addEventListener("success", done));
-    const rows = opening.result
-      .transaction("entries", "readwrite")
-      .objectStore("entries");
-    const keys = rows.getAllKeys();
-    keys.addEventListener("success", () => {
-      for (const key of keys.result) {
-        if (typeof key === "string" && key.includes("/page/"))
-          rows.put("AAAA", key);
-      }
-    });
-    await new Promise((done) =>
-      rows.transaction.addEventListener("complete", done),
-    );
-  });
-
-  await app.launch();
-  await app.unlock();
+  await spoilPages(app);
   await expect(app.role("alert")).toContainText("could not be read");
   await expect(app.text("No records yet — add your first")).toBeHidden();
   await app.press("Repair");

@@ -45,6 +45,15 @@ export class Phone {
     await this.comeBack();
   }
 
+  async setTheme(colorScheme: "light" | "dark"): Promise<void> {
+    await this.page.emulateMedia({ colorScheme });
+    // The page hears of it in one frame, and has redrawn once it is idle.
+    await this.page.evaluate(async () => {
+      await new Promise((done) => requestAnimationFrame(done));
+      await new Promise((done) => requestIdleCallback(done, { timeout: 500 }));
+    });
+  }
+
   clipboard(): Promise<string> {
     return this.page.evaluate(() => navigator.clipboard.readText());
   }
