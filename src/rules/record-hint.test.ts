@@ -17,6 +17,15 @@ test("a number comes before words, and the title is not repeated", () => {
   expect(hintOf(...words, field("number", "0123456785"))).toBe("012 345 6785");
 });
 
+test("an account number comes before its sort code", () => {
+  expect(
+    hintOf(
+      { ...field("number", "601613"), label: "Sort code" },
+      { ...field("number", "31926819"), label: "Account number" },
+    ),
+  ).toBe("3192 6819");
+});
+
 test("a card gives its last four digits, and other secrets give nothing", () => {
   expect(hintOf(field("cardNumber", "4111111111111111"))).toBe("•••• 1111");
   expect(

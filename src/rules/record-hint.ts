@@ -20,6 +20,9 @@ export function recordHint({
       FITS_A_LINE.test(field.value) &&
       !fold(title).includes(fold(field.value)),
   );
-  const best = open.find((field) => identifierOf(field) !== null) ?? open[0];
+  const numbers = open.filter((field) => identifierOf(field) !== null);
+  // An account's number tells it apart; its sort code is the whole branch's.
+  const best =
+    numbers.find(({ label }) => /number/i.test(label)) ?? numbers[0] ?? open[0];
   return best ? shownValue(best) : null;
 }

@@ -134,3 +134,18 @@ test("an open edit survives a lock and a kill, until it is discarded", async ({
     notes: "Yaba branch",
   });
 });
+
+test("a number is grouped once typed, and stored without the spaces", async ({
+  app,
+}) => {
+  await app.start();
+  await app.press("New record");
+  await app.fill({ "Account number": "0123456785", Title: "Savings" });
+  const number = app.input("Account number");
+  await expect(number).toHaveValue("012 345 6785");
+
+  for (const key of ["End", "Backspace", "9"]) await number.press(key);
+  await app.save();
+  const { records } = await app.phone.control("snapshot");
+  expect(records[0].fields[0].value).toBe("0123456789");
+});

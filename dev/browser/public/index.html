@@ -23,6 +23,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* expo-camera mirrors a webcam, which would turn a card's text round. */
+      video {
+        transform: none !important;
+      }
     </style>
   </head>
   <body>
