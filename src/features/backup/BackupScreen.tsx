@@ -101,7 +101,7 @@ function Outlook(): ReactNode {
           <Row
             icon="documents"
             title={countOf(records.length, "record")}
-            detail="With their codes, reminders and history"
+            detail="With codes, reminders and history"
           />
           <Row
             icon="attach"

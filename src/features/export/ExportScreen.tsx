@@ -88,7 +88,7 @@ export function ExportScreen({ navigation }: ScreenProps<"Export">): ReactNode {
           <Row
             icon="documents"
             title={countOf(records.length, "record")}
-            detail="With their fields, notes, links and reminder dates"
+            detail="With fields, notes, links and reminder dates"
           />
         </Group>
       </Section>
