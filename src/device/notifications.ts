@@ -16,8 +16,8 @@ import {
 import { Platform } from "react-native";
 
 import type { Alert, Notifications } from "../ports/system";
+import { createQueue } from "../rules/queue";
 import { runErrand } from "./lifecycle";
-import { oneAtATime } from "./one-at-a-time";
 import { permissionOf } from "./permission";
 
 const CHANNEL = "reminders";
@@ -46,7 +46,7 @@ function schedule({ id, title, recordId, at }: Alert): Promise<string> {
 }
 
 export function createNotifications(): Notifications {
-  const inTurn = oneAtATime();
+  const inTurn = createQueue();
   let hasAsked = false;
 
   // With no handler, an alert that is due while the app is open is dropped.

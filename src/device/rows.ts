@@ -1,13 +1,13 @@
 import { createAsyncStorage } from "@react-native-async-storage/async-storage";
 
 import type { RowStore } from "../ports/storage";
+import { createQueue } from "../rules/queue";
 import { asStorageError } from "./no-space";
-import { oneAtATime } from "./one-at-a-time";
 
 const database = createAsyncStorage("papertin");
 
 /** The library runs calls side by side, so a later write could land first. */
-const inTurn = oneAtATime();
+const inTurn = createQueue();
 
 async function write(change: () => Promise<void>): Promise<void> {
   try {

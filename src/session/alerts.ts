@@ -1,5 +1,6 @@
 import type { Ports } from "../ports/ports";
 import type { Alert, Unsubscribe } from "../ports/system";
+import { createQueue } from "../rules/queue";
 import { planAlerts } from "../rules/reminders";
 import type { Vault } from "../vault/api";
 import { onReturn } from "./on-return";
@@ -14,12 +15,12 @@ export function keepAlertsScheduled(
     clock,
   }: Pick<Ports, "notifications" | "lifecycle" | "clock">,
 ): void {
+  const inTurn = createQueue();
   let scheduled: string | null = null;
-  let queue = Promise.resolve();
   let stopWatching: Unsubscribe | undefined;
 
   function enqueue(call: () => Promise<void>): void {
-    queue = queue.then(call).catch(() => {
+    inTurn(call).catch(() => {
       // Forgetting the plan makes the next change or return try again.
       scheduled = null;
     });

@@ -1,6 +1,6 @@
 import type { Outbox, OutgoingFile } from "../ports/documents";
-import { DONE, fail, type Result } from "../ports/result";
-import { NoSpaceError } from "../ports/storage";
+import { DONE, type Result } from "../ports/result";
+import { asWriteFailure } from "../vault/outcome";
 
 export interface SharedFile {
   readonly name: string;
@@ -23,6 +23,6 @@ export async function shareFile(
   } catch (error) {
     // If this fails too, the sweep at the next lock or launch takes the file.
     await Promise.allSettled([file?.discard()]);
-    return fail(error instanceof NoSpaceError ? "no-space" : "write-failed");
+    return asWriteFailure(error);
   }
 }

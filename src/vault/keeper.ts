@@ -1,6 +1,7 @@
 import { clean } from "@noble/hashes/utils.js";
 
 import type { VaultPorts } from "../ports/ports";
+import { createQueue, type Queue } from "../rules/queue";
 import { createStore, type Watchable } from "../rules/store";
 import { createGate, type Gate } from "./access/gate";
 import type { Header } from "./access/header";
@@ -13,7 +14,6 @@ import {
   type Unlocked,
 } from "./open/unlocked";
 import { tidyUp } from "./open/upkeep";
-import { createQueue, type Queue } from "./queue";
 import { findSafetyFile } from "./storage/safety-files";
 import type { Finding } from "./survey";
 

@@ -1,12 +1,12 @@
 import { clean } from "@noble/hashes/utils.js";
 
 import { type Failure, fail, type Result, succeed } from "../../ports/result";
+import type { Queue } from "../../rules/queue";
 import type { Gate } from "../access/gate";
 import type { Job, WriteFailure } from "../api";
 import { type Change, isWhole } from "../ledger/ledger";
 import { asWriteFailure, bestEffort } from "../outcome";
 import { createPacer, type Pacer } from "../pacer";
-import type { Queue } from "../queue";
 import { reconcile } from "../recovery/repair";
 import { type SafetyCopy, startSafetyCopy } from "../recovery/safety-copy";
 import { isWiped } from "../seal";

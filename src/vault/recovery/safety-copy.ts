@@ -1,4 +1,5 @@
 import { NoSpaceError } from "../../ports/storage";
+import { createQueue } from "../../rules/queue";
 import { readHeader } from "../access/header";
 import type { ArchiveContents } from "../archive/contents";
 import { isUncut } from "../archive/pieces";
@@ -8,7 +9,6 @@ import { type Change, isWhole, type Ledger } from "../ledger/ledger";
 import type { EntryChanges } from "../ledger/pages";
 import { bestEffort } from "../outcome";
 import { createPacer } from "../pacer";
-import { createQueue } from "../queue";
 import { closing, loadFile } from "../storage/files";
 import type { CommitOptions, LedgerStore } from "../storage/ledger-store";
 import {
